@@ -1,0 +1,11 @@
+import type { DevicePlatform, DeviceService } from '../../src/services'
+
+export class FakeDevice implements DeviceService {
+  platform: DevicePlatform = 'android'
+  deviceId = 'fake-device'
+  languageCodes = ['en']
+
+  getDeviceId = async () => this.deviceId
+
+  getLanguageCodes = () => this.languageCodes
+}

@@ -1,0 +1,3 @@
+export function createUniqueId() {
+  return Date.now().toString(36) + Math.random().toString(36).slice(2)
+}

@@ -1,0 +1,5 @@
+export type HapticFeedback = 'success' | 'warning' | 'error' | 'selection'
+
+export type HapticsService = {
+  trigger(feedback: HapticFeedback): void
+}
