@@ -12,6 +12,7 @@ export class FakePush implements PushService {
   private readonly messages = createEmitter<PushMessage>()
   private readonly opens = createBufferedEmitter<PushMessage>()
   private readonly tokenRefreshes = createEmitter<string>()
+  private readonly registrations = createEmitter<string>()
   private readonly trayChanges = createEmitter()
 
   getPermissionStatus = this.permission.getStatus
@@ -19,12 +20,14 @@ export class FakePush implements PushService {
   onMessage = this.messages.subscribe
   onOpen = this.opens.subscribe
   onTokenRefresh = this.tokenRefreshes.subscribe
+  onRegister = this.registrations.subscribe
   onTrayChange = this.trayChanges.subscribe
 
   getToken = async () => this.token
 
   register = async (token: string) => {
     this.registeredToken = token
+    this.registrations.emit(token)
   }
 
   refreshToken(token: string) {

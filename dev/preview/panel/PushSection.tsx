@@ -1,0 +1,37 @@
+import { useSyncExternalStore } from 'react'
+
+import type { FakePush } from '../../fakes/FakePush'
+import { createScriptedPush, SCRIPTED_PUSHES } from '../../scriptedPushes'
+
+type Props = {
+  push: FakePush
+}
+
+const SCRIPT_NAMES = Object.keys(SCRIPTED_PUSHES) as (keyof typeof SCRIPTED_PUSHES)[]
+
+export default function PushSection({ push }: Props) {
+  const tray = useSyncExternalStore(push.onTrayChange, () => push.tray)
+
+  return (
+    <section>
+      <h2>Notifications</h2>
+      <div className="buttons">
+        {SCRIPT_NAMES.map((name) => (
+          <button key={name} onClick={() => push.receive(createScriptedPush(name))}>
+            {name}
+          </button>
+        ))}
+      </div>
+      {tray.length === 0 && <p>Pushes appear here while the permission is allowed.</p>}
+      {[...tray].reverse().map((message) => (
+        <button
+          key={message.data.notificationId}
+          className="notification"
+          onClick={() => push.open(message)}>
+          <strong>{message.title}</strong>
+          {message.body}
+        </button>
+      ))}
+    </section>
+  )
+}

@@ -1,0 +1,16 @@
+import './phone.css'
+
+import type { Root } from 'react-dom/client'
+
+import App from '../../../src/App'
+import { createPhone } from './createPhone'
+
+export function render(root: Root) {
+  const apiUrl =
+    (import.meta.env.VITE_API_URL as string | undefined) ?? `http://${location.hostname}:8000`
+  const { services, controls } = createPhone(apiUrl)
+
+  window.phoneControls = controls
+  window.frameElement?.dispatchEvent(new Event('phonelaunch'))
+  root.render(<App services={services} apiUrl={apiUrl} />)
+}
