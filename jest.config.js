@@ -1,0 +1,25 @@
+// Far from both studios, so that a date formatted in the phone's timezone fails its test.
+process.env.TZ = 'America/Los_Angeles'
+
+const UNTRANSPILED_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'react-native',
+  'react-redux',
+  'uuid',
+]
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  testTimeout: 60_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+}

@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from 'react'
+import AppProviders from './components/AppProviders'
+import useCardSync from './hooks/useCardSync'
+import useInboxSync from './hooks/useInboxSync'
+import useLiveUpdates from './hooks/useLiveUpdates'
+import usePushNotifications from './hooks/usePushNotifications'
+import { createAppStore } from './redux/store'
+import Routes from './Routes'
+import type { Services } from './services'
+
+type Props = { apiUrl: string; services: Services }
+
+/** Keeps the phone's data current on every screen. */
+function ServerSync(): null {
+  useCardSync()
+  useInboxSync()
+  useLiveUpdates()
+  usePushNotifications()
+  return null
+}
+
+export default function App({ apiUrl, services }: Props): ReactElement {
+  const [appStore] = useState(() => createAppStore(services, apiUrl))
+  const [isNavigationReady, setIsNavigationReady] = useState(false)
+
+  function handleNavigationReady(): void {
+    setIsNavigationReady(true)
+    void services.splash.hide()
+  }
+
+  return (
+    <AppProviders {...appStore} services={services}>
+      <Routes onReady={handleNavigationReady} />
+      {isNavigationReady && <ServerSync />}
+    </AppProviders>
+  )
+}

@@ -1,0 +1,39 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import type { ReactElement } from 'react'
+import { navigationRef, type RootStackParams } from './global/navigation'
+import useStackOptions from './hooks/useStackOptions'
+import { useAppSelector } from './redux/hooks'
+import { selectIsTrainerSignedIn } from './redux/trainer'
+import Restore from './screens/cards/Restore'
+import Chat from './screens/inbox/Chat'
+import Ticket from './screens/Ticket'
+import TrainerSignIn from './screens/trainer/TrainerSignIn'
+import TabRoutes from './TabRoutes'
+import TrainerRoutes from './TrainerRoutes'
+
+const Stack = createStackNavigator<RootStackParams>()
+
+type Props = { onReady: () => void }
+
+export default function Routes({ onReady }: Props): ReactElement {
+  const isTrainerSignedIn = useAppSelector(selectIsTrainerSignedIn)
+  const screenOptions = useStackOptions()
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }} onReady={onReady} ref={navigationRef}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        {isTrainerSignedIn ? (
+          <Stack.Screen component={TrainerRoutes} name="Trainer" />
+        ) : (
+          <>
+            <Stack.Screen component={TabRoutes} name="Tabs" />
+            <Stack.Screen component={Ticket} name="Ticket" />
+            <Stack.Screen component={Chat} name="Chat" />
+            <Stack.Screen component={Restore} name="Restore" />
+            <Stack.Screen component={TrainerSignIn} name="TrainerSignIn" />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import Info from 'lucide-react-native/icons/info'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
+import { type ColorName, colors, radius, spacing } from '../global/theme'
+import type { ToastType } from '../global/toast'
+import Icon from './Icon'
+import Text from './Text'
+import Touchable from './Touchable'
+
+function renderToast(
+  { isVisible, onPress, text1 }: ToastConfigParams<unknown>,
+  icon: LucideIcon,
+  color: ColorName,
+): ReactElement | null {
+  if (!isVisible) {
+    return null
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.toast}>
+      <Icon color={color} icon={icon} size={20} />
+      <Text style={styles.message} variant="smallMedium">
+        {text1}
+      </Text>
+    </Touchable>
+  )
+}
+
+const config: Record<ToastType, ToastConfig[string]> = {
+  error: (params) => renderToast(params, CircleAlert, 'danger'),
+  info: (params) => renderToast(params, Info, 'primary'),
+  success: (params) => renderToast(params, CircleCheck, 'success'),
+}
+
+export default function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets()
+  return <Toast config={config} topOffset={insets.top + spacing.xs} />
+}
+
+const styles = StyleSheet.create({
+  message: { flex: 1 },
+  toast: {
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    backgroundColor: colors.surface,
+    borderRadius: radius.card,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginHorizontal: spacing.md,
+    padding: spacing.lg,
+  },
+})

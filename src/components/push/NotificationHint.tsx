@@ -1,0 +1,3 @@
+export default function NotificationHint(): null {
+  return null
+}

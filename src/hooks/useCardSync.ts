@@ -1,0 +1,3 @@
+export default function useCardSync(): void {
+  // Mounted once, by App.
+}

@@ -1,0 +1,3 @@
+export default function useInboxSync(): void {
+  // Mounted once, by App.
+}

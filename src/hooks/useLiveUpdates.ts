@@ -1,0 +1,3 @@
+export default function useLiveUpdates(): void {
+  // Mounted once, by App.
+}

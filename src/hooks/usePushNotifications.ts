@@ -1,0 +1,3 @@
+export default function usePushNotifications(): void {
+  // Mounted once, by App.
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import i18n from '../../src/global/i18n'
+import { NOW } from './clock'
+import { resetServer } from './server'
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'], now: new Date(NOW) })
+  jest.clearAllMocks()
+  resetServer()
+  await AsyncStorage.clear()
+  await i18n.changeLanguage('en')
+})
+
+afterEach(() => {
+  jest.clearAllTimers()
+})
