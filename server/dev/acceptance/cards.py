@@ -1,0 +1,25 @@
+"""Endpoints with which acceptance tests set up card packages and member cards."""
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from dev.acceptance.factory import ColumnValues, RowFactory
+from lentur.dependencies import DatabaseSession
+from lentur.devices.models import Device
+
+router = APIRouter()
+
+
+@router.post("/card-products")
+async def create_card_product(values: ColumnValues, factory: RowFactory) -> dict[str, str]:
+    return {"id": (await factory.create_card_product(**values)).id}
+
+
+@router.post("/member-cards")
+async def create_member_card(
+    values: ColumnValues, factory: RowFactory, session: DatabaseSession
+) -> dict[str, str]:
+    """Without a `deviceId` in the body, the card goes to the device that registered last."""
+    latest_device_id = await session.scalar(select(Device.id).order_by(Device.created_at.desc()))
+    card = await factory.create_member_card(values.pop("device_id", latest_device_id), **values)
+    return {"id": card.id}

@@ -1,0 +1,1 @@
+"""The dev entry point of the scheduler: `python -m dev.scheduler`."""

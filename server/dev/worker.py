@@ -1,0 +1,1 @@
+"""The dev entry point of the Celery worker: `python -m dev.worker`."""

@@ -1,0 +1,37 @@
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lentur.devices.models import Device
+from lentur.devices.schemas import DeviceRequest
+from lentur.errors import DomainError, InvalidTokenError
+from lentur.tokens import generate_token, hash_token
+
+DEVICE_BY_TOKEN_HASH = select(Device).where(Device.token_hash == bindparam("token_hash"))
+
+
+class ClientErasedError(DomainError):
+    status_code = 410
+    code = "client_erased"
+
+
+async def register_device(session: AsyncSession, request: DeviceRequest) -> tuple[Device, str]:
+    """Insert a device, also for a known `deviceId`, and return it with its bearer token."""
+    token = generate_token()
+    device = Device(
+        reported_id=request.device_id,
+        platform=request.platform,
+        language=request.language,
+        token_hash=hash_token(token),
+    )
+    session.add(device)
+    await session.flush()
+    return device, token
+
+
+async def authenticate_device(session: AsyncSession, token: str) -> Device:
+    device = await session.scalar(DEVICE_BY_TOKEN_HASH, {"token_hash": hash_token(token)})
+    if device is None:
+        raise InvalidTokenError
+    if device.erased_at is not None:
+        raise ClientErasedError("The data of this device was erased; register a new device")
+    return device

@@ -1,0 +1,3 @@
+from lentur.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,69 @@
+"""Writing notifications. They are delivered only if the caller's transaction commits."""
+
+from collections.abc import Collection, Mapping
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lentur.after_commit import enqueue_after_commit
+from lentur.clock import get_current_time
+from lentur.notifications.models import Channel, DeliveryStatus, Notification
+
+DELIVERY_JOB_NAME = "deliver_notifications"
+
+
+@dataclass(frozen=True)
+class Recipient:
+    """Gets a push if it has a device or an account, and an email if it has an address."""
+
+    device_id: str | None = None
+    account_id: str | None = None
+    email: str | None = None
+
+    def is_reachable(self, channel: Channel) -> bool:
+        if channel is Channel.EMAIL:
+            return self.email is not None
+        return self.device_id is not None or self.account_id is not None
+
+
+def queue_notification(
+    session: AsyncSession,
+    kind: str,
+    recipient: Recipient,
+    *,
+    channels: Collection[Channel] = (Channel.PUSH, Channel.EMAIL),
+    subject_id: str,
+    context: Mapping[str, object],
+    due_at: datetime | None = None,
+    expires_at: datetime | None = None,
+) -> None:
+    """Add a row for each of `channels` that reaches `recipient`. `due_at` defaults to now."""
+    for channel in filter(recipient.is_reachable, channels):
+        notification = Notification(
+            channel=channel,
+            kind=kind,
+            device_id=recipient.device_id,
+            account_id=recipient.account_id,
+            email=recipient.email if channel is Channel.EMAIL else None,
+            subject_id=subject_id,
+            context=dict(context),
+            due_at=due_at or get_current_time(),
+            expires_at=expires_at,
+        )
+        session.add(notification)
+        if due_at is None:
+            enqueue_after_commit(session, DELIVERY_JOB_NAME)
+
+
+async def discard_pending_notifications(
+    session: AsyncSession, kind: str, subject_ids: Collection[str]
+) -> None:
+    await session.execute(
+        delete(Notification).where(
+            Notification.subject_id.in_(subject_ids),
+            Notification.kind == kind,
+            Notification.status == DeliveryStatus.PENDING,
+        )
+    )

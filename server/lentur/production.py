@@ -1,0 +1,17 @@
+"""The production entry point: real adapters, and settings from the environment."""
+
+from fastapi import FastAPI
+
+from lentur.adapters import Adapters
+from lentur.inbox.transcription import create_transcriber
+from lentur.main import create_app
+from lentur.settings import Settings
+
+
+def create_production_adapters(settings: Settings) -> Adapters:
+    return Adapters(transcriber=create_transcriber(settings))
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, create_production_adapters(settings))

@@ -1,0 +1,51 @@
+"""Request quotas, counted in Redis so that all API processes share them."""
+
+import math
+import time
+from functools import cache
+
+from limits import RateLimitItem, parse_many
+from limits.aio.storage import MemoryStorage, RedisStorage
+from limits.aio.strategies import FixedWindowRateLimiter
+from redis import RedisError
+
+from lentur.errors import RateLimitedError
+from lentur.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 0.5
+
+
+@cache
+def parse_limits(notation: str) -> list[RateLimitItem]:
+    return parse_many(notation)
+
+
+class RateLimiter:
+    """While Redis is down, each process counts in its own memory."""
+
+    def __init__(self, settings: Settings) -> None:
+        storage = RedisStorage(
+            f"async+{settings.redis_url}",
+            implementation="redispy",
+            key_prefix=f"{settings.redis_key_prefix}:limits",
+            socket_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        )
+        self.shared_counter = FixedWindowRateLimiter(storage)
+        self.local_counter = FixedWindowRateLimiter(MemoryStorage())
+
+    async def enforce_limit(self, notation: str, *key_parts: str, cost: int = 1) -> None:
+        """Count `cost` against the limits in `notation`, such as "30/minute;300/day"."""
+        for limit in parse_limits(notation):
+            try:
+                await consume_quota(self.shared_counter, limit, key_parts, cost)
+            except RedisError:
+                await consume_quota(self.local_counter, limit, key_parts, cost)
+
+
+async def consume_quota(
+    counter: FixedWindowRateLimiter, limit: RateLimitItem, key_parts: tuple[str, ...], cost: int
+) -> None:
+    if not await counter.hit(limit, *key_parts, cost=cost):
+        window = await counter.get_window_stats(limit, *key_parts)
+        raise RateLimitedError(max(1, math.ceil(window.reset_time - time.time())))

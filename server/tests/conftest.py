@@ -1,0 +1,94 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime
+
+import httpx2
+import pytest
+import time_machine
+
+from dev.databases import delete_all_data, get_database_name, open_temporary_database
+from dev.factory import Factory
+from dev.settings import DevSettings
+from lentur.adapters import Adapters
+from lentur.main import create_app
+
+# Monday 08:00 in Canggu, 07:00 in Kemang.
+START_TIME = datetime(2027, 1, 11, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Starts at `START_TIME` and ticks. Use `clock.move_to` and `clock.shift`."""
+    with time_machine.travel(START_TIME) as traveller:
+        yield traveller
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    # Creating and dropping run their own event loops, so they get a thread of their own.
+    database = open_temporary_database("test")
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        yield executor.submit(database.__enter__).result()
+        executor.submit(database.__exit__, None, None, None).result()
+
+
+@pytest.fixture(scope="session")
+async def shared_app(database_url):
+    settings = DevSettings(
+        database_url=database_url,
+        redis_key_prefix=get_database_name(database_url),
+        public_url="http://testserver",
+    )
+    app = create_app(settings, Adapters())
+    yield app
+    await app.state.runtime.close()
+
+
+@pytest.fixture
+async def runtime(shared_app, tmp_path, monkeypatch):
+    """The app's runtime on an empty database.
+
+    A test changes `runtime.settings.<name>` or assigns `runtime.adapters`; both are restored.
+    """
+    runtime = shared_app.state.runtime
+    settings = runtime.settings.model_copy(update={"media_directory": tmp_path / "media"})
+    monkeypatch.setattr(runtime, "settings", settings)
+    monkeypatch.setattr(runtime, "adapters", Adapters())
+    await delete_all_data(runtime)
+    return runtime
+
+
+@pytest.fixture
+async def api(shared_app, runtime):
+    """An HTTP client. Each request commits on its own connection, so requests can race."""
+    transport = httpx2.ASGITransport(shared_app)
+    async with httpx2.AsyncClient(transport=transport, base_url="http://testserver") as client:
+        yield client
+
+
+@pytest.fixture
+def factory(runtime):
+    return Factory(runtime)
+
+
+@pytest.fixture
+async def client(factory):
+    """A registered phone: `client.headers` and `client.device`."""
+    return await factory.create_client()
+
+
+@pytest.fixture
+def fetch_all(runtime):
+    async def fetch_all_rows(statement):
+        async with runtime.session_factory() as session:
+            return (await session.scalars(statement)).all()
+
+    return fetch_all_rows
+
+
+@pytest.fixture
+def reload_row(runtime):
+    async def fetch_current_row(row):
+        async with runtime.session_factory() as session:
+            return await session.get(type(row), row.id)
+
+    return fetch_current_row
