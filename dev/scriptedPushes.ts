@@ -2,7 +2,7 @@ import type { PushMessage } from '../src/services'
 import { createUniqueId } from './fakes/createUniqueId'
 
 /** Their ids match no record, so a tap shows how the app handles an outdated push. */
-export const SCRIPTED_PUSHES = {
+const SCRIPTED_PUSHES = {
   Reminder: {
     title: 'Deep Stretch starts in 2 hours',
     body: 'Today at 09:00 WITA, Lentur Canggu',
@@ -20,7 +20,11 @@ export const SCRIPTED_PUSHES = {
   },
 }
 
-export function createScriptedPush(name: keyof typeof SCRIPTED_PUSHES): PushMessage {
+type ScriptedPushName = keyof typeof SCRIPTED_PUSHES
+
+export const SCRIPTED_PUSH_NAMES = Object.keys(SCRIPTED_PUSHES) as ScriptedPushName[]
+
+export function createScriptedPush(name: ScriptedPushName): PushMessage {
   const { title, body, data } = SCRIPTED_PUSHES[name]
   return { title, body, data: { ...data, notificationId: createUniqueId() } }
 }

@@ -8,12 +8,12 @@ export class FakeBilling implements BillingService {
   mode: BillingMode = 'approve'
   readonly receipts: string[] = []
 
-  purchase = async (productId: string): Promise<PurchaseResult> => {
+  purchase = (productId: string): Promise<PurchaseResult> => {
     if (this.mode === 'cancel') {
-      return { status: 'cancelled' }
+      return Promise.resolve({ status: 'cancelled' })
     }
     const receipt = `fake:${this.mode}:${productId}:${createUniqueId()}`
     this.receipts.push(receipt)
-    return { status: 'purchased', receipt }
+    return Promise.resolve({ status: 'purchased', receipt })
   }
 }

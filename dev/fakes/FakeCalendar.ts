@@ -4,11 +4,11 @@ import { CallLog } from './CallLog'
 export class FakeCalendar extends CallLog<CalendarEvent> implements CalendarService {
   isPermissionGranted = true
 
-  addEvent = async (event: CalendarEvent) => {
+  addEvent = (event: CalendarEvent): Promise<'added' | 'denied'> => {
     if (!this.isPermissionGranted) {
-      return 'denied' as const
+      return Promise.resolve('denied')
     }
     this.record(event)
-    return 'added' as const
+    return Promise.resolve('added')
   }
 }

@@ -18,7 +18,7 @@ export class FakeCamera implements CameraService {
 
   requestPermission = this.permission.request
 
-  getBackCamera = async () => this.backCamera
+  getBackCamera = () => Promise.resolve(this.backCamera)
 
   Scanner = createScanner((props) => {
     this.scannerProps = props

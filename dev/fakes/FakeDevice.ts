@@ -5,7 +5,7 @@ export class FakeDevice implements DeviceService {
   deviceId = 'fake-device'
   languageCodes = ['en']
 
-  getDeviceId = async () => this.deviceId
+  getDeviceId = () => Promise.resolve(this.deviceId)
 
   getLanguageCodes = () => this.languageCodes
 }

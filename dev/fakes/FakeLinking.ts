@@ -7,9 +7,14 @@ export type LinkingCall =
   | { app: 'settings' }
 
 export class FakeLinking extends CallLog<LinkingCall> implements LinkingService {
-  openDialer = async (phoneNumber: string) => this.record({ app: 'dialer', phoneNumber })
+  openDialer = (phoneNumber: string) => this.open({ app: 'dialer', phoneNumber })
 
-  openDirections = async (destination: string) => this.record({ app: 'directions', destination })
+  openDirections = (destination: string) => this.open({ app: 'directions', destination })
 
-  openSettings = async () => this.record({ app: 'settings' })
+  openSettings = () => this.open({ app: 'settings' })
+
+  private open(call: LinkingCall) {
+    this.record(call)
+    return Promise.resolve()
+  }
 }

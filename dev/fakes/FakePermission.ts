@@ -10,14 +10,14 @@ export class FakePermission {
 
   onPrompt = this.prompts.subscribe
 
-  getStatus = async () => this.status
+  getStatus = () => Promise.resolve(this.status)
 
-  request = async () => {
+  request = () => {
     if (this.status === 'undetermined') {
       this.promptCount += 1
       this.status = this.promptResult
       this.prompts.emit(this.status)
     }
-    return this.status
+    return this.getStatus()
   }
 }

@@ -23,11 +23,12 @@ export class FakePush implements PushService {
   onRegister = this.registrations.subscribe
   onTrayChange = this.trayChanges.subscribe
 
-  getToken = async () => this.token
+  getToken = () => Promise.resolve(this.token)
 
-  register = async (token: string) => {
+  register = (token: string) => {
     this.registeredToken = token
     this.registrations.emit(token)
+    return Promise.resolve()
   }
 
   refreshToken(token: string) {

@@ -5,18 +5,20 @@ export class FakeSecureStorage implements SecureStorageService {
   /** Set to false to make every read reject, as a locked keychain does. */
   isReadable = true
 
-  getItem = async (key: string) => {
+  getItem = (key: string) => {
     if (!this.isReadable) {
-      throw new Error(`Cannot read key "${key}": isReadable is false`)
+      return Promise.reject(new Error(`Cannot read key "${key}": isReadable is false`))
     }
-    return this.items.get(key) ?? null
+    return Promise.resolve(this.items.get(key) ?? null)
   }
 
-  setItem = async (key: string, value: string) => {
+  setItem = (key: string, value: string) => {
     this.items.set(key, value)
+    return Promise.resolve()
   }
 
-  removeItem = async (key: string) => {
+  removeItem = (key: string) => {
     this.items.delete(key)
+    return Promise.resolve()
   }
 }

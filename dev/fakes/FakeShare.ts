@@ -5,8 +5,9 @@ export class FakeShare extends CallLog<ShareOptions> implements ShareService {
   /** The view of the latest call. */
   sharedView: unknown = null
 
-  shareView: ShareService['shareView'] = async (viewRef, options) => {
+  shareView: ShareService['shareView'] = (viewRef, options) => {
     this.sharedView = viewRef.current
     this.record(options)
+    return Promise.resolve()
   }
 }

@@ -3,7 +3,8 @@ import type { SplashService } from '../../src/services'
 export class FakeSplash implements SplashService {
   isVisible = true
 
-  hide = async () => {
+  hide = () => {
     this.isVisible = false
+    return Promise.resolve()
   }
 }

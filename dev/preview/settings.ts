@@ -15,8 +15,6 @@ export type PhoneSettings = {
   billing: BillingMode | 'unbound'
 }
 
-export const SETTINGS_KEY = 'preview:settings'
-
 export const DEFAULT_SETTINGS: PhoneSettings = {
   network: 'online',
   language: 'en',

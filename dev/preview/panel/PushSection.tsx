@@ -1,13 +1,11 @@
 import { useSyncExternalStore } from 'react'
 
 import type { FakePush } from '../../fakes/FakePush'
-import { createScriptedPush, SCRIPTED_PUSHES } from '../../scriptedPushes'
+import { createScriptedPush, SCRIPTED_PUSH_NAMES } from '../../scriptedPushes'
 
 type Props = {
   push: FakePush
 }
-
-const SCRIPT_NAMES = Object.keys(SCRIPTED_PUSHES) as (keyof typeof SCRIPTED_PUSHES)[]
 
 export default function PushSection({ push }: Props) {
   const tray = useSyncExternalStore(push.onTrayChange, () => push.tray)
@@ -16,7 +14,7 @@ export default function PushSection({ push }: Props) {
     <section>
       <h2>Notifications</h2>
       <div className="buttons">
-        {SCRIPT_NAMES.map((name) => (
+        {SCRIPTED_PUSH_NAMES.map((name) => (
           <button key={name} onClick={() => push.receive(createScriptedPush(name))}>
             {name}
           </button>

@@ -1,26 +1,22 @@
-import type { PushMessage, Services } from '../../../src/services'
+import type { Services } from '../../../src/services'
 import { createEmitter } from '../../../src/services/createEmitter'
 import { createFakeServices, type FakeServices } from '../../fakes'
 import { createUniqueId } from '../../fakes/createUniqueId'
 import { pollDevPushes } from '../../pollDevPushes'
 import type { PhoneControls } from '../controls'
-import { DEFAULT_SETTINGS, type PhoneSettings, SETTINGS_KEY } from '../settings'
+import { DEFAULT_SETTINGS, type PhoneSettings } from '../settings'
 import HtmlMediaPlayer from './HtmlMediaPlayer'
 import { interceptApiTraffic, setApiBlocked } from './network'
-import { readJson, secureStorage, writeJson } from './storage'
-
-const DEVICE_ID_KEY = 'preview:deviceId'
-const LAST_PUSH_ID_KEY = 'preview:lastPushId'
-const LAUNCH_PUSH_KEY = 'preview:launchPush'
+import { readItem, secureStorage, writeItem } from './storage'
 
 export function createPhone(apiUrl: string): { services: Services; controls: PhoneControls } {
   const fakes = createFakeServices()
   const settingsChanges = createEmitter()
-  let settings = { ...DEFAULT_SETTINGS, ...readJson<Partial<PhoneSettings>>(SETTINGS_KEY) }
+  let settings = { ...DEFAULT_SETTINGS, ...readItem('settings') }
 
   function updateSettings(changes: Partial<PhoneSettings>) {
     settings = { ...settings, ...changes }
-    writeJson(SETTINGS_KEY, settings)
+    writeItem('settings', settings)
     applySettings(fakes, settings)
     settingsChanges.emit()
   }
@@ -29,8 +25,8 @@ export function createPhone(apiUrl: string): { services: Services; controls: Pho
   applySettings(fakes, settings)
   fakes.camera.permission.onPrompt((cameraPermission) => updateSettings({ cameraPermission }))
   fakes.push.permission.onPrompt((pushPermission) => updateSettings({ pushPermission }))
-  fakes.device.deviceId = readJson<string>(DEVICE_ID_KEY) ?? createUniqueId()
-  writeJson(DEVICE_ID_KEY, fakes.device.deviceId)
+  fakes.device.deviceId = readItem('deviceId') ?? createUniqueId()
+  writeItem('deviceId', fakes.device.deviceId)
   connectPush(fakes, apiUrl)
 
   return {
@@ -47,7 +43,7 @@ export function createPhone(apiUrl: string): { services: Services; controls: Pho
       getSettings: () => settings,
       updateSettings,
       onSettingsChange: settingsChanges.subscribe,
-      setLaunchPush: (message) => writeJson(LAUNCH_PUSH_KEY, message),
+      setLaunchPush: (message) => writeItem('launchPush', message),
     },
   }
 }
@@ -76,17 +72,17 @@ function connectPush({ device, push }: FakeServices, apiUrl: string) {
     stopPolling = pollDevPushes({
       apiUrl,
       token,
-      afterId: readJson<number>(LAST_PUSH_ID_KEY) ?? 0,
+      afterId: readItem('lastPushId') ?? 0,
       onPush(message, id) {
-        writeJson(LAST_PUSH_ID_KEY, id)
+        writeItem('lastPushId', id)
         push.receive(message)
       },
     })
   })
 
-  const launchPush = readJson<PushMessage>(LAUNCH_PUSH_KEY)
+  const launchPush = readItem('launchPush')
   if (launchPush) {
-    localStorage.removeItem(LAUNCH_PUSH_KEY)
+    writeItem('launchPush', null)
     push.open(launchPush)
   }
 }

@@ -1,17 +1,33 @@
-import type { SecureStorageService } from '../../../src/services'
+import type { PushMessage, SecureStorageService } from '../../../src/services'
+import type { PhoneSettings } from '../settings'
 
-const KEYCHAIN_PREFIX = 'preview:keychain:'
-
-export function readJson<Value>(key: string): Value | null {
-  return JSON.parse(localStorage.getItem(key) ?? 'null') as Value | null
+/** What the simulated phone keeps across restarts. */
+type Items = {
+  deviceId: string
+  lastPushId: number
+  launchPush: PushMessage
+  settings: PhoneSettings
+  [key: `keychain:${string}`]: string
 }
 
-export function writeJson(key: string, value: unknown) {
-  localStorage.setItem(key, JSON.stringify(value))
+export function readItem<Key extends keyof Items>(key: Key) {
+  return JSON.parse(localStorage.getItem(`preview:${key}`) ?? 'null') as Items[Key] | null
+}
+
+export function writeItem<Key extends keyof Items>(key: Key, value: Items[Key] | null) {
+  localStorage.setItem(`preview:${key}`, JSON.stringify(value))
 }
 
 export const secureStorage: SecureStorageService = {
-  getItem: (key) => Promise.resolve(localStorage.getItem(KEYCHAIN_PREFIX + key)),
-  setItem: (key, value) => Promise.resolve(localStorage.setItem(KEYCHAIN_PREFIX + key, value)),
-  removeItem: (key) => Promise.resolve(localStorage.removeItem(KEYCHAIN_PREFIX + key)),
+  getItem: (key) => Promise.resolve(readItem(`keychain:${key}`)),
+
+  setItem(key, value) {
+    writeItem(`keychain:${key}`, value)
+    return Promise.resolve()
+  },
+
+  removeItem(key) {
+    writeItem(`keychain:${key}`, null)
+    return Promise.resolve()
+  },
 }

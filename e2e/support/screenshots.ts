@@ -1,0 +1,74 @@
+import { mkdir, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+
+import AxeBuilder from '@axe-core/playwright'
+import { expect, type Page, type ViewportSize } from '@playwright/test'
+
+export const PHONE_SIZE = { width: 390, height: 844 }
+export const SMALL_PHONE_SIZE = { width: 320, height: 568 }
+const DESKTOP_SIZE = { width: 1280, height: 800 }
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots')
+const MAX_SCREENSHOT_ATTEMPTS = 8
+
+type CaptureOptions = {
+  /** The subdirectory's prefix. The viewport size follows it: `en-390x844`. */
+  group: string
+  sizes: ViewportSize[]
+  fullPage?: boolean
+}
+
+/** Writes `screenshots/<group>-<size>/<name>.png` and checks accessibility, at each size. */
+export async function capturePage(page: Page, name: string, options: CaptureOptions) {
+  const { group, sizes, fullPage = false } = options
+  const originalSize = page.viewportSize()
+
+  for (const size of sizes) {
+    const directory = path.join(OUTPUT_DIRECTORY, `${group}-${size.width}x${size.height}`)
+    await page.setViewportSize(size)
+    await mkdir(directory, { recursive: true })
+    await writeFile(path.join(directory, `${name}.png`), await takeStableScreenshot(page, fullPage))
+    expect
+      .soft(await findSeriousViolations(page), `axe violations in ${name} at width ${size.width}`)
+      .toEqual([])
+  }
+
+  if (originalSize) {
+    await page.setViewportSize(originalSize)
+  }
+}
+
+/** Captures a whole back office page at a desktop's and a phone's width. */
+export function captureBackOffice(page: Page, name: string) {
+  return capturePage(page, name, {
+    group: 'back-office',
+    sizes: [DESKTOP_SIZE, PHONE_SIZE],
+    fullPage: true,
+  })
+}
+
+/** Repeats the screenshot until two are equal. A page that never stops moving gives the last. */
+async function takeStableScreenshot(page: Page, fullPage: boolean) {
+  const takeScreenshot = () => page.screenshot({ animations: 'disabled', fullPage })
+
+  let previous = await takeScreenshot()
+  for (let attempt = 1; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
+    const current = await takeScreenshot()
+    if (current.equals(previous)) {
+      break
+    }
+    previous = current
+  }
+  return previous
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze()
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => ({ rule: id, html, failureSummary })),
+    )
+}
