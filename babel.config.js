@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // The preset does not transform `export * as name`, which zod uses.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    './scripts/inlineApiUrl.js',
+    // The preset does not transform `export * as name`, which zod uses.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
 }

@@ -1,0 +1,31 @@
+import { useImperativeHandle, useMemo, useRef } from 'react'
+import Video, { type VideoRef, ViewType } from 'react-native-video'
+
+import type { MediaPlayerProps } from '../services'
+
+export default function MediaPlayer({ ref, ...props }: MediaPlayerProps) {
+  const { uri, kind, paused, style, onLoad, onProgress, onEnd, onError } = props
+  const videoRef = useRef<VideoRef>(null)
+  const source = useMemo(() => ({ uri }), [uri])
+
+  useImperativeHandle(ref, () => ({
+    seek: (positionSec) => videoRef.current?.seek(positionSec),
+  }))
+
+  return (
+    <Video
+      ref={videoRef}
+      source={source}
+      paused={paused}
+      style={kind === 'video' ? style : undefined}
+      resizeMode="contain"
+      ignoreSilentSwitch="ignore"
+      // Android's default SurfaceView ignores rounded corners and screen transitions.
+      viewType={ViewType.TEXTURE}
+      onLoad={({ duration }) => onLoad?.({ durationSec: duration })}
+      onProgress={({ currentTime }) => onProgress?.({ positionSec: currentTime })}
+      onEnd={onEnd}
+      onError={({ error }) => onError?.(new Error(error.errorString ?? error.localizedDescription))}
+    />
+  )
+}

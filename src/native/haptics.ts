@@ -1,0 +1,14 @@
+import { trigger } from 'react-native-haptic-feedback'
+
+import type { HapticsService } from '../services'
+
+const FEEDBACK_TYPES = {
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+  error: 'notificationError',
+  selection: 'selection',
+} as const
+
+export const haptics: HapticsService = {
+  trigger: (feedback) => trigger(FEEDBACK_TYPES[feedback]),
+}

@@ -1,0 +1,7 @@
+import BootSplash from 'react-native-bootsplash'
+
+import type { SplashService } from '../services'
+
+export const splash: SplashService = {
+  hide: () => BootSplash.hide({ fade: true }),
+}
