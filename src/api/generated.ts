@@ -1,0 +1,423 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "schedule",
+  "bookings",
+  "studios",
+  "devices",
+  "waitlist",
+  "cards",
+  "health",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions`,
+          params: {
+            studioId: queryArg.studioId,
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ["schedule"],
+      }),
+      getNextSession: build.query<
+        GetNextSessionApiResponse,
+        GetNextSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sessions/next`,
+          params: {
+            studioId: queryArg.studioId,
+            title: queryArg.title,
+          },
+        }),
+        providesTags: ["schedule"],
+      }),
+      getSession: build.query<GetSessionApiResponse, GetSessionApiArg>({
+        query: (queryArg) => ({
+          url: `/sessions/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["schedule"],
+      }),
+      createBooking: build.mutation<
+        CreateBookingApiResponse,
+        CreateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          method: "POST",
+          body: queryArg.bookingRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["bookings"],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["bookings"],
+      }),
+      changeBooking: build.mutation<
+        ChangeBookingApiResponse,
+        ChangeBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.bookingOrder,
+        }),
+        invalidatesTags: ["bookings"],
+      }),
+      cancelBooking: build.mutation<
+        CancelBookingApiResponse,
+        CancelBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["bookings"],
+      }),
+      listStudios: build.query<ListStudiosApiResponse, ListStudiosApiArg>({
+        query: () => ({ url: `/studios` }),
+        providesTags: ["studios"],
+      }),
+      listServices: build.query<ListServicesApiResponse, ListServicesApiArg>({
+        query: (queryArg) => ({
+          url: `/studios/${encodeURIComponent(String(queryArg.studioId))}/services`,
+        }),
+        providesTags: ["studios"],
+      }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices`,
+          method: "POST",
+          body: queryArg.deviceRequest,
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/devices/current`,
+            method: "PATCH",
+            body: queryArg.deviceUpdateRequest,
+          }),
+          invalidatesTags: ["devices"],
+        },
+      ),
+      listWaitlistEntries: build.query<
+        ListWaitlistEntriesApiResponse,
+        ListWaitlistEntriesApiArg
+      >({
+        query: () => ({ url: `/waitlist` }),
+        providesTags: ["waitlist"],
+      }),
+      joinWaitlist: build.mutation<JoinWaitlistApiResponse, JoinWaitlistApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/waitlist`,
+            method: "POST",
+            body: queryArg.waitlistRequest,
+          }),
+          invalidatesTags: ["waitlist"],
+        },
+      ),
+      leaveWaitlist: build.mutation<
+        LeaveWaitlistApiResponse,
+        LeaveWaitlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/waitlist/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["waitlist"],
+      }),
+      listMemberCards: build.query<
+        ListMemberCardsApiResponse,
+        ListMemberCardsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member-cards`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["cards"],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type ListSessionsApiResponse =
+  /** status 200 Successful Response */ ClassSessionResponse[];
+export type ListSessionsApiArg = {
+  studioId: string;
+  date: string;
+};
+export type GetNextSessionApiResponse =
+  /** status 200 Successful Response */ ClassSessionResponse;
+export type GetNextSessionApiArg = {
+  studioId: string;
+  title: string;
+};
+export type GetSessionApiResponse =
+  /** status 200 Successful Response */ ClassSessionResponse;
+export type GetSessionApiArg = {
+  id: string;
+};
+export type CreateBookingApiResponse =
+  /** status 201 Successful Response */ BookingResponse;
+export type CreateBookingApiArg = {
+  "Idempotency-Key": string;
+  bookingRequest: BookingRequest;
+};
+export type ListBookingsApiResponse =
+  /** status 200 Successful Response */ BookingPage;
+export type ListBookingsApiArg = {
+  cursor?: string | null;
+};
+export type ChangeBookingApiResponse =
+  /** status 200 Successful Response */ BookingResponse;
+export type ChangeBookingApiArg = {
+  id: string;
+  bookingOrder: BookingOrder;
+};
+export type CancelBookingApiResponse =
+  /** status 200 Successful Response */ BookingResponse;
+export type CancelBookingApiArg = {
+  id: string;
+};
+export type ListStudiosApiResponse =
+  /** status 200 Successful Response */ StudioResponse[];
+export type ListStudiosApiArg = void;
+export type ListServicesApiResponse =
+  /** status 200 Successful Response */ ServiceResponse[];
+export type ListServicesApiArg = {
+  studioId: string;
+};
+export type RegisterDeviceApiResponse =
+  /** status 201 Successful Response */ DeviceResponse;
+export type RegisterDeviceApiArg = {
+  deviceRequest: DeviceRequest;
+};
+export type UpdateDeviceApiResponse = unknown;
+export type UpdateDeviceApiArg = {
+  deviceUpdateRequest: DeviceUpdateRequest;
+};
+export type ListWaitlistEntriesApiResponse =
+  /** status 200 Successful Response */ WaitlistEntryResponse[];
+export type ListWaitlistEntriesApiArg = void;
+export type JoinWaitlistApiResponse =
+  /** status 201 Successful Response */ WaitlistEntryResponse;
+export type JoinWaitlistApiArg = {
+  waitlistRequest: WaitlistRequest;
+};
+export type LeaveWaitlistApiResponse = unknown;
+export type LeaveWaitlistApiArg = {
+  id: string;
+};
+export type ListMemberCardsApiResponse =
+  /** status 200 Successful Response */ MemberCardPage;
+export type ListMemberCardsApiArg = {
+  cursor?: string | null;
+};
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type ClassType = "group" | "kids" | "private";
+export type ClassStatus = "scheduled" | "cancelled";
+export type ClassSessionResponse = {
+  id: string;
+  studioId: string;
+  type: ClassType;
+  title: string;
+  description: string;
+  trainerId: string;
+  trainerName: string;
+  startsAt: string;
+  durationMin: number;
+  capacity: number;
+  bookedCount: number;
+  /** Capacity less the booked spots and waitlist holds. */
+  spotsLeft: number;
+  price: number;
+  currency: "IDR";
+  status: ClassStatus;
+};
+export type FieldError = {
+  field: string;
+  code: string;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: FieldError[] | null;
+  spotsLeft?: number | null;
+  total?: number | null;
+  amountDue?: number | null;
+  retryAfterSec?: number | null;
+};
+export type ServiceLineResponse = {
+  serviceId: string;
+  name: string;
+  qty: number;
+  unitPrice: number;
+  /** True if the member card makes this line free. */
+  included: boolean;
+};
+export type BookingStatus = "confirmed" | "cancelled" | "checked_in";
+export type CancelledBy = "client" | "studio";
+export type StudioResponse = {
+  id: string;
+  name: string;
+  timezone: string;
+  phone: string;
+  address: string;
+};
+export type BookingResponse = {
+  id: string;
+  code: string;
+  sessionId: string;
+  name: string;
+  phone: string;
+  email: string;
+  partySize: number;
+  guestNames: string[];
+  services: ServiceLineResponse[];
+  classPrice: number;
+  memberCardId: string | null;
+  creditsUsed: number;
+  total: number;
+  /** Negative when the studio owes a refund. */
+  amountDue: number;
+  status: BookingStatus;
+  cancelledBy: CancelledBy | null;
+  checkedInAt: string | null;
+  createdAt: string;
+  session: ClassSessionResponse;
+  studio: StudioResponse;
+};
+export type ServiceRequest = {
+  serviceId: string;
+  qty: number;
+};
+export type BookingRequest = {
+  name: string;
+  phone: string;
+  email: string;
+  sessionId: string;
+  partySize: number;
+  guestNames?: string[];
+  services?: ServiceRequest[];
+  memberCardId?: string | null;
+  expectedTotal?: number | null;
+  offerId?: string | null;
+};
+export type BookingPage = {
+  items: BookingResponse[];
+  nextCursor: string | null;
+  /** The latest bookings that a restore moved from this phone to another. */
+  movedBookingIds: string[];
+};
+export type BookingOrder = {
+  sessionId: string;
+  partySize: number;
+  guestNames?: string[];
+  services?: ServiceRequest[];
+  memberCardId?: string | null;
+  expectedTotal?: number | null;
+};
+export type ServiceResponse = {
+  id: string;
+  studioId: string;
+  name: string;
+  unitPrice: number;
+  active: boolean;
+};
+export type DeviceResponse = {
+  deviceToken: string;
+};
+export type Platform = "ios" | "android";
+export type Language = "en" | "id";
+export type DeviceRequest = {
+  deviceId: string;
+  platform: Platform;
+  language?: Language;
+};
+export type DeviceUpdateRequest = {
+  language: Language;
+};
+export type WaitlistStatus =
+  "waiting" | "offered" | "booked" | "left" | "expired" | "class_cancelled";
+export type WaitlistEntryResponse = {
+  id: string;
+  partySize: number;
+  status: WaitlistStatus;
+  /** 1 for the first open entry of the class. */
+  position: number;
+  offerId: string | null;
+  offerExpiresAt: string | null;
+  session: ClassSessionResponse;
+  studio: StudioResponse;
+};
+export type WaitlistRequest = {
+  name: string;
+  phone: string;
+  email: string;
+  sessionId: string;
+  partySize: number;
+};
+export type CardStatus = "pending" | "active" | "expired" | "refunded";
+export type MemberCardResponse = {
+  id: string;
+  productId: string;
+  name: string;
+  credits: number;
+  creditsLeft: number;
+  coveredClassTypes: ClassType[];
+  includedServiceIds: string[];
+  status: CardStatus;
+  expiresAt: string | null;
+  paymentRef: string;
+};
+export type MemberCardPage = {
+  items: MemberCardResponse[];
+  nextCursor: string | null;
+};
+export type Health = {
+  status: "ok" | "degraded";
+};
+export const {
+  useListSessionsQuery,
+  useGetNextSessionQuery,
+  useGetSessionQuery,
+  useCreateBookingMutation,
+  useListBookingsQuery,
+  useChangeBookingMutation,
+  useCancelBookingMutation,
+  useListStudiosQuery,
+  useListServicesQuery,
+  useRegisterDeviceMutation,
+  useUpdateDeviceMutation,
+  useListWaitlistEntriesQuery,
+  useJoinWaitlistMutation,
+  useLeaveWaitlistMutation,
+  useListMemberCardsQuery,
+  useGetHealthQuery,
+} = injectedRtkApi;
