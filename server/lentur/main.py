@@ -6,11 +6,14 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from starlette.middleware import Middleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from lentur import health
 from lentur.adapters import Adapters
 from lentur.auth import router as auth
 from lentur.back_office.app import create_back_office
+from lentur.body_limit import BodyLimitResponseMiddleware
 from lentur.bookings import router as bookings
 from lentur.cards import router as cards
 from lentur.checkins import router as checkins
@@ -66,7 +69,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         # The interactive pages load scripts from a CDN.
         docs=None,
         lifespan=close_runtime_on_shutdown,
-        max_body_size=MAX_BODY_BYTES,
+        middleware=[
+            Middleware(BodyLimitResponseMiddleware),
+            Middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES),
+        ],
         responses=COMMON_ERRORS,
         generate_unique_id_function=build_operation_id,
     )
