@@ -1,4 +1,5 @@
 import enum
+from datetime import datetime
 
 from sqlalchemy import Column, ForeignKey, Index, Table, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -55,3 +56,31 @@ class Account(Base):
     created_at: Mapped[CreationTime]
 
     studios: Mapped[list[Studio]] = relationship(secondary=trainer_studios, lazy="raise")
+
+
+class RefreshToken(Base):
+    """One trainer's sign-in on one phone. Deleting the row also ends its access tokens."""
+
+    __tablename__ = "refresh_tokens"
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[str] = mapped_column(ForeignKey(Account.id), index=True)
+    # The account's value when the password was checked, so that a concurrent reset wins.
+    auth_subject: Mapped[str]
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+    created_at: Mapped[CreationTime]
+
+    account: Mapped[Account] = relationship(lazy="raise", innerjoin=True)
+
+
+class PasswordLink(Base):
+    """An emailed invitation or password reset. Setting the password deletes it."""
+
+    __tablename__ = "password_links"
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[str] = mapped_column(ForeignKey(Account.id), index=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+    created_at: Mapped[CreationTime]
