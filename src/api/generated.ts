@@ -2,10 +2,12 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "schedule",
   "bookings",
+  "roster",
   "studios",
   "devices",
   "waitlist",
   "cards",
+  "auth",
   "health",
 ] as const;
 const injectedRtkApi = api
@@ -87,6 +89,45 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["bookings"],
       }),
+      checkInTicket: build.mutation<
+        CheckInTicketApiResponse,
+        CheckInTicketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkins`,
+          method: "POST",
+          body: queryArg.checkInRequest,
+        }),
+        invalidatesTags: ["roster"],
+      }),
+      undoCheckIn: build.mutation<UndoCheckInApiResponse, UndoCheckInApiArg>({
+        query: (queryArg) => ({
+          url: `/checkins/${encodeURIComponent(String(queryArg.scanId))}/undo`,
+          method: "POST",
+        }),
+        invalidatesTags: ["roster"],
+      }),
+      getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+        query: (queryArg) => ({
+          url: `/trainer/roster`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["roster"],
+      }),
+      recordPayment: build.mutation<
+        RecordPaymentApiResponse,
+        RecordPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trainer/bookings/${encodeURIComponent(String(queryArg.id))}/payments`,
+          method: "POST",
+          body: queryArg.paymentRequest,
+        }),
+        invalidatesTags: ["roster"],
+      }),
       listStudios: build.query<ListStudiosApiResponse, ListStudiosApiArg>({
         query: () => ({ url: `/studios` }),
         providesTags: ["studios"],
@@ -157,6 +198,36 @@ const injectedRtkApi = api
         }),
         providesTags: ["cards"],
       }),
+      logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: "POST",
+          body: queryArg.loginRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      refreshSignIn: build.mutation<
+        RefreshSignInApiResponse,
+        RefreshSignInApiArg
+      >({
+        query: () => ({ url: `/auth/refresh`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
@@ -204,6 +275,27 @@ export type CancelBookingApiResponse =
 export type CancelBookingApiArg = {
   id: string;
 };
+export type CheckInTicketApiResponse =
+  /** status 200 Successful Response */ CheckInResponse;
+export type CheckInTicketApiArg = {
+  checkInRequest: CheckInRequest;
+};
+export type UndoCheckInApiResponse = unknown;
+export type UndoCheckInApiArg = {
+  scanId: string;
+};
+export type GetRosterApiResponse =
+  /** status 200 Successful Response */ RosterResponse;
+export type GetRosterApiArg = {
+  from?: string | null;
+  to?: string | null;
+};
+export type RecordPaymentApiResponse =
+  /** status 201 Successful Response */ PaymentResponse;
+export type RecordPaymentApiArg = {
+  id: string;
+  paymentRequest: PaymentRequest;
+};
 export type ListStudiosApiResponse =
   /** status 200 Successful Response */ StudioResponse[];
 export type ListStudiosApiArg = void;
@@ -237,6 +329,20 @@ export type ListMemberCardsApiResponse =
   /** status 200 Successful Response */ MemberCardPage;
 export type ListMemberCardsApiArg = {
   cursor?: string | null;
+};
+export type LogInApiResponse =
+  /** status 200 Successful Response */ SignInResponse;
+export type LogInApiArg = {
+  loginRequest: LoginRequest;
+};
+export type RefreshSignInApiResponse =
+  /** status 200 Successful Response */ SignInResponse;
+export type RefreshSignInApiArg = void;
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
@@ -343,6 +449,100 @@ export type BookingOrder = {
   memberCardId?: string | null;
   expectedTotal?: number | null;
 };
+export type CheckInResult =
+  | "checked_in"
+  | "already_checked_in"
+  | "wrong_class"
+  | "cancelled"
+  | "unknown_ticket"
+  | "too_early"
+  | "too_late";
+export type ScannedBooking = {
+  id: string;
+  name: string;
+  partySize: number;
+  /** Negative when the studio owes a refund. */
+  amountDue: number;
+};
+export type CheckInResponse = {
+  result: CheckInResult;
+  checkedInAt: string | null;
+  /** Null unless it belongs to the class. */
+  booking: ScannedBooking | null;
+};
+export type CheckInRequest = {
+  code: string;
+  sessionId: string;
+  /** A future time is clamped to now. */
+  scannedAt: string;
+  /** Random. A replay returns the first result. */
+  scanId: string;
+};
+export type RosterBooking = {
+  id: string;
+  name: string;
+  partySize: number;
+  /** Negative when the studio owes a refund. */
+  amountDue: number;
+  code: string;
+  /** Null after the client's data was erased. */
+  phone: string | null;
+  guestNames: string[];
+  services: ServiceLineResponse[];
+  creditsUsed: number;
+  status: BookingStatus;
+  checkedInAt: string | null;
+  /** The scan that an undo of this check-in names. */
+  scanId: string | null;
+};
+export type WaitlistStatus =
+  "waiting" | "offered" | "booked" | "left" | "expired" | "class_cancelled";
+export type RosterWaitlistEntry = {
+  id: string;
+  name: string;
+  phone: string;
+  partySize: number;
+  status: WaitlistStatus;
+  offerExpiresAt: string | null;
+};
+export type RosterClass = {
+  id: string;
+  studioId: string;
+  type: ClassType;
+  title: string;
+  description: string;
+  trainerId: string;
+  trainerName: string;
+  startsAt: string;
+  durationMin: number;
+  capacity: number;
+  bookedCount: number;
+  /** Capacity less the booked spots and waitlist holds. */
+  spotsLeft: number;
+  price: number;
+  currency: "IDR";
+  status: ClassStatus;
+  studio: StudioResponse;
+  /** People, not bookings. */
+  checkedInCount: number;
+  /** By name, cancelled ones included. */
+  bookings: RosterBooking[];
+  /** The open entries, earliest first. */
+  waitlist: RosterWaitlistEntry[];
+};
+export type RosterResponse = {
+  generatedAt: string;
+  classes: RosterClass[];
+};
+export type PaymentResponse = {
+  amountDue: number;
+};
+export type PaymentRequest = {
+  amount: number;
+  method: "cash" | "qris" | "transfer" | "bank_card";
+  /** The amount due that the trainer saw, so that a repeat is refused. */
+  expectedAmountDue: number;
+};
 export type ServiceResponse = {
   id: string;
   studioId: string;
@@ -363,8 +563,6 @@ export type DeviceRequest = {
 export type DeviceUpdateRequest = {
   language: Language;
 };
-export type WaitlistStatus =
-  "waiting" | "offered" | "booked" | "left" | "expired" | "class_cancelled";
 export type WaitlistEntryResponse = {
   id: string;
   partySize: number;
@@ -400,6 +598,23 @@ export type MemberCardPage = {
   items: MemberCardResponse[];
   nextCursor: string | null;
 };
+export type TrainerResponse = {
+  id: string;
+  name: string;
+  email: string;
+};
+export type SignInResponse = {
+  accessToken: string;
+  refreshToken: string;
+  trainer: TrainerResponse;
+};
+export type LoginRequest = {
+  email: string;
+  password: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
 export type Health = {
   status: "ok" | "degraded";
 };
@@ -411,6 +626,10 @@ export const {
   useListBookingsQuery,
   useChangeBookingMutation,
   useCancelBookingMutation,
+  useCheckInTicketMutation,
+  useUndoCheckInMutation,
+  useGetRosterQuery,
+  useRecordPaymentMutation,
   useListStudiosQuery,
   useListServicesQuery,
   useRegisterDeviceMutation,
@@ -419,5 +638,9 @@ export const {
   useJoinWaitlistMutation,
   useLeaveWaitlistMutation,
   useListMemberCardsQuery,
+  useLogInMutation,
+  useRefreshSignInMutation,
+  useLogOutMutation,
+  useRequestPasswordResetMutation,
   useGetHealthQuery,
 } = injectedRtkApi;
