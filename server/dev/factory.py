@@ -115,7 +115,7 @@ class Factory:
 
     async def create_member_card(self, device_id: str | None, **values: object) -> MemberCard:
         """Create an active card that holds all of its `credits`."""
-        terms: Values = CARD_TERMS | {name: values[name] for name in CARD_TERMS.keys() & values.keys()}
+        terms: Values = {name: values.get(name, default) for name, default in CARD_TERMS.items()}
         defaults = {
             "product_id": values.get("product_id") or (await self.create_card_product(**terms)).id,
             "device_id": device_id,
