@@ -7,6 +7,9 @@ export const addTagTypes = [
   "devices",
   "waitlist",
   "cards",
+  "inbox",
+  "media",
+  "privacy",
   "auth",
   "health",
 ] as const;
@@ -198,6 +201,80 @@ const injectedRtkApi = api
         }),
         providesTags: ["cards"],
       }),
+      listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
+        query: () => ({ url: `/threads` }),
+        providesTags: ["inbox"],
+      }),
+      openThread: build.mutation<OpenThreadApiResponse, OpenThreadApiArg>({
+        query: (queryArg) => ({
+          url: `/threads`,
+          method: "POST",
+          body: queryArg.threadRequest,
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["inbox"],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
+          method: "POST",
+          body: queryArg.messageRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      markThreadRead: build.mutation<
+        MarkThreadReadApiResponse,
+        MarkThreadReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: "POST",
+          body: queryArg.readReceiptRequest,
+        }),
+        invalidatesTags: ["inbox"],
+      }),
+      getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.messageId))}/${encodeURIComponent(String(queryArg.fileName))}`,
+          params: {
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: ["media"],
+      }),
+      getDeletionStatus: build.query<
+        GetDeletionStatusApiResponse,
+        GetDeletionStatusApiArg
+      >({
+        query: () => ({ url: `/deletion-request` }),
+        providesTags: ["privacy"],
+      }),
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: () => ({ url: `/deletion-request`, method: "PUT" }),
+        invalidatesTags: ["privacy"],
+      }),
+      withdrawDeletionRequest: build.mutation<
+        WithdrawDeletionRequestApiResponse,
+        WithdrawDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/deletion-request`, method: "DELETE" }),
+        invalidatesTags: ["privacy"],
+      }),
       logIn: build.mutation<LogInApiResponse, LogInApiArg>({
         query: (queryArg) => ({
           url: `/auth/login`,
@@ -330,6 +407,49 @@ export type ListMemberCardsApiResponse =
 export type ListMemberCardsApiArg = {
   cursor?: string | null;
 };
+export type ListThreadsApiResponse =
+  /** status 200 Successful Response */ ThreadResponse[];
+export type ListThreadsApiArg = void;
+export type OpenThreadApiResponse =
+  /** status 200 Successful Response */ ThreadResponse;
+export type OpenThreadApiArg = {
+  threadRequest: ThreadRequest;
+};
+export type ListMessagesApiResponse =
+  /** status 200 Successful Response */ MessagePage;
+export type ListMessagesApiArg = {
+  id: string;
+  cursor?: string | null;
+};
+export type SendMessageApiResponse =
+  /** status 201 Successful Response */ MessageResponse;
+export type SendMessageApiArg = {
+  id: string;
+  "Idempotency-Key": string;
+  messageRequest: MessageRequest;
+};
+export type MarkThreadReadApiResponse = unknown;
+export type MarkThreadReadApiArg = {
+  id: string;
+  readReceiptRequest: ReadReceiptRequest;
+};
+export type GetMediaApiResponse =
+  | /** status 200 The whole file */ Blob
+  | /** status 206 The requested range */ Blob;
+export type GetMediaApiArg = {
+  messageId: string;
+  fileName: MediaFileName;
+  expires: number;
+  signature: string;
+};
+export type GetDeletionStatusApiResponse =
+  /** status 200 Successful Response */ DeletionStatusResponse;
+export type GetDeletionStatusApiArg = void;
+export type RequestDeletionApiResponse =
+  /** status 200 Successful Response */ DeletionStatusResponse;
+export type RequestDeletionApiArg = void;
+export type WithdrawDeletionRequestApiResponse = unknown;
+export type WithdrawDeletionRequestApiArg = void;
 export type LogInApiResponse =
   /** status 200 Successful Response */ SignInResponse;
 export type LogInApiArg = {
@@ -598,6 +718,51 @@ export type MemberCardPage = {
   items: MemberCardResponse[];
   nextCursor: string | null;
 };
+export type Sender = "client" | "studio";
+export type MessageKind = "text" | "video" | "voice";
+export type TranscriptState = "none" | "pending" | "ready" | "failed";
+export type MessageResponse = {
+  id: string;
+  threadId: string;
+  from: Sender;
+  kind: MessageKind;
+  text: string | null;
+  mediaUrl?: string | null;
+  posterUrl?: string | null;
+  durationSec: number | null;
+  width: number | null;
+  height: number | null;
+  sentAt: string;
+  transcript: string | null;
+  transcriptState: TranscriptState;
+  idempotencyKey: string | null;
+};
+export type ThreadResponse = {
+  id: string;
+  studioId: string;
+  clientDeviceId: string;
+  clientEmail: string | null;
+  lastMessageAt: string;
+  lastMessage: MessageResponse | null;
+  unreadCount: number;
+};
+export type ThreadRequest = {
+  studioId: string;
+};
+export type MessagePage = {
+  items: MessageResponse[];
+  nextCursor: string | null;
+};
+export type MessageRequest = {
+  text: string;
+};
+export type ReadReceiptRequest = {
+  messageId: string;
+};
+export type MediaFileName = "voice.m4a" | "video.mp4" | "poster.jpg";
+export type DeletionStatusResponse = {
+  requestedAt: string | null;
+};
 export type TrainerResponse = {
   id: string;
   name: string;
@@ -638,6 +803,15 @@ export const {
   useJoinWaitlistMutation,
   useLeaveWaitlistMutation,
   useListMemberCardsQuery,
+  useListThreadsQuery,
+  useOpenThreadMutation,
+  useListMessagesQuery,
+  useSendMessageMutation,
+  useMarkThreadReadMutation,
+  useGetMediaQuery,
+  useGetDeletionStatusQuery,
+  useRequestDeletionMutation,
+  useWithdrawDeletionRequestMutation,
   useLogInMutation,
   useRefreshSignInMutation,
   useLogOutMutation,
