@@ -86,7 +86,7 @@ export default defineConfig(
   },
   { files: JEST_FILES, extends: [jest.configs['flat/recommended']] },
   { files: ['e2e/**'], extends: [playwright.configs['flat/recommended']] },
-  { files: ['*.{js,mjs}', 'dev/**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['*.{js,mjs}', 'scripts/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['server/lentur/back_office/static/**/*.js'],
     languageOptions: { globals: globals.browser },

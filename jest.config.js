@@ -2,6 +2,7 @@
 process.env.TZ = 'America/Los_Angeles'
 
 const UNTRANSPILED_PACKAGES = [
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@reduxjs/toolkit',

@@ -1,9 +1,12 @@
 import { type ReactElement, useState } from 'react'
 import AppProviders from './components/AppProviders'
+import useBookingSync from './hooks/useBookingSync'
 import useCardSync from './hooks/useCardSync'
 import useInboxSync from './hooks/useInboxSync'
 import useLiveUpdates from './hooks/useLiveUpdates'
+import usePendingBookingRecovery from './hooks/usePendingBookingRecovery'
 import usePushNotifications from './hooks/usePushNotifications'
+import useServerLanguageSync from './hooks/useServerLanguageSync'
 import { createAppStore } from './redux/store'
 import Routes from './Routes'
 import type { Services } from './services'
@@ -12,10 +15,13 @@ type Props = { apiUrl: string; services: Services }
 
 /** Keeps the phone's data current on every screen. */
 function ServerSync(): null {
+  useBookingSync()
   useCardSync()
   useInboxSync()
   useLiveUpdates()
+  usePendingBookingRecovery()
   usePushNotifications()
+  useServerLanguageSync()
   return null
 }
 

@@ -6,7 +6,12 @@ import useStackOptions from './hooks/useStackOptions'
 import { useAppSelector } from './redux/hooks'
 import { selectIsTrainerSignedIn } from './redux/trainer'
 import Restore from './screens/cards/Restore'
+import ChangeReview from './screens/ChangeReview'
+import ClassDetail from './screens/ClassDetail'
+import Details from './screens/Details'
 import Chat from './screens/inbox/Chat'
+import JoinWaitlist from './screens/JoinWaitlist'
+import MoveBooking from './screens/MoveBooking'
 import Ticket from './screens/Ticket'
 import TrainerSignIn from './screens/trainer/TrainerSignIn'
 import TabRoutes from './TabRoutes'
@@ -27,6 +32,11 @@ export default function Routes({ onReady }: Props): ReactElement {
         ) : (
           <>
             <Stack.Screen component={TabRoutes} name="Tabs" />
+            <Stack.Screen component={ClassDetail} name="ClassDetail" />
+            <Stack.Screen component={Details} name="Details" />
+            <Stack.Screen component={JoinWaitlist} name="JoinWaitlist" />
+            <Stack.Screen component={MoveBooking} name="MoveBooking" />
+            <Stack.Screen component={ChangeReview} name="ChangeReview" />
             <Stack.Screen component={Ticket} name="Ticket" />
             <Stack.Screen component={Chat} name="Chat" />
             <Stack.Screen component={Restore} name="Restore" />

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios'
 import { getLanguage, type Language } from '../global/i18n'
 import type { Services } from '../services'
 import { SecureStorageError } from './errors'
+import type { DeviceRequest, DeviceResponse } from './generated'
 
 export const DEVICE_TOKEN_KEY = 'deviceToken'
 
@@ -49,11 +50,12 @@ export class DeviceTokenStore {
   private async registerDevice(): Promise<string> {
     const { device, secureStorage } = this.services
     const language = getLanguage()
-    const { data } = await this.http.post<{ deviceToken: string }>('/devices', {
+    const request: DeviceRequest = {
       deviceId: await device.getDeviceId(),
       language,
       platform: device.platform,
-    })
+    }
+    const { data } = await this.http.post<DeviceResponse>('/devices', request)
     await secureStorage.setItem(DEVICE_TOKEN_KEY, data.deviceToken).catch(() => {
       throw new SecureStorageError(`Cannot write key "${DEVICE_TOKEN_KEY}" to secure storage`)
     })

@@ -37,7 +37,7 @@ const baseQuery: BaseQueryFn<EndpointRequest, unknown, ApiError> = async (
   const context = { ...(extra as Dependencies), dispatch, getState }
   try {
     const response = await sendRequest({ ...request, data: body, signal }, context)
-    return { data: response.data }
+    return { data: response.data ?? null }
   } catch (error) {
     return { error: toApiError(error) }
   }

@@ -1,12 +1,13 @@
 import { isAxiosError } from 'axios'
 import i18n from '../global/i18n'
+import type { ErrorResponse } from './generated'
 
 /** The error of every query and mutation. */
 export type ApiError = {
   /** The server's error code, or `network`, `timeout`, `secure_storage` or `unknown`. */
   code: string
   /** The fields of the server's error body. */
-  details: Record<string, unknown>
+  details: Partial<ErrorResponse>
   /** The HTTP status, or null when no response arrived. */
   status: number | null
 }
@@ -33,8 +34,9 @@ export function toApiError(error: unknown): ApiError {
     return { code: error.code === 'ETIMEDOUT' ? 'timeout' : 'network', details: {}, status: null }
   }
   const { data, status } = error.response
-  const details = isRecord(data) ? data : {}
-  return { code: typeof details.code === 'string' ? details.code : 'unknown', details, status }
+  // A proxy can answer in place of the server, with any body.
+  const details: Partial<ErrorResponse> = isRecord(data) ? data : {}
+  return { code: details.code ?? 'unknown', details, status }
 }
 
 export function getErrorCode(error: unknown): string {

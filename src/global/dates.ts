@@ -96,3 +96,9 @@ export function formatDayAndTime(instant: Instant, timezone: string, now: number
   const day = formatDay(instant, timezone, now)
   return `${day}, ${formatTime(instant, timezone)} ${getZoneName(timezone)}`
 }
+
+/** Formats `instant` in `timezone`, as "11 Jan, 09:00 WITA", for text that is read later. */
+export function formatDateAndTime(instant: Instant, timezone: string): string {
+  const date = formatDate(getCalendarDate(instant, timezone), 'short')
+  return `${date}, ${formatTime(instant, timezone)} ${getZoneName(timezone)}`
+}

@@ -1,16 +1,20 @@
 import { formatIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max'
 import type { MaskArray } from 'react-native-mask-input'
+import { cleanText } from './text'
 
 const DEFAULT_REGION = 'ID'
 
-/** Whitespace, punctuation, dashes and the invisible direction marks that pasting adds. */
-const SEPARATORS = /[\s().\-/\u200B-\u200F\u2010-\u2015\u202A-\u202E\u2066-\u2069]/g
+const SEPARATORS = /[\s()./\-\u2010-\u2015]/g
 
 const DIALABLE = /^\+?\d*$/
 
+function removeSeparators(text: string): string {
+  return cleanText(text).replace(SEPARATORS, '')
+}
+
 /** Returns `text` in E.164, or undefined when it is not a valid phone number. */
 export function parsePhone(text: string): string | undefined {
-  const digits = text.replace(SEPARATORS, '')
+  const digits = removeSeparators(text)
   if (!DIALABLE.test(digits)) {
     return undefined
   }
@@ -29,9 +33,9 @@ export function formatPhone(phone: string): string {
  * losing a character is kept as typed, so that validation refuses what the client entered.
  */
 export function buildPhoneMask(text = ''): MaskArray {
-  const digits = text.replace(SEPARATORS, '')
+  const digits = removeSeparators(text)
   const grouped = formatPhone(digits)
-  if (grouped.replace(SEPARATORS, '') !== digits) {
+  if (removeSeparators(grouped) !== digits) {
     return text.split('').map(() => /./)
   }
   return grouped.split('').map((character) => (/\d/.test(character) ? /\d/ : character))

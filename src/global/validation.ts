@@ -1,8 +1,10 @@
 // The zod/v3 entry point is a sixth of the size of the default one, which Metro cannot tree-shake.
 import { z } from 'zod/v3'
+import type { ApiError } from '../api/errors'
 import type common from '../locales/en/common.json'
 import i18n from './i18n'
 import { parsePhone } from './phone'
+import { cleanText } from './text'
 
 const MIN_NAME_LENGTH = 2
 const MAX_NAME_LENGTH = 60
@@ -24,7 +26,7 @@ function countCharacters(text: string): number {
 
 const printableSchema = z
   .string()
-  .trim()
+  .transform(cleanText)
   .refine((text) => !UNPRINTABLE.test(text), translateIssue('nameInvalid'))
 
 const nameSchema = printableSchema.refine(
@@ -39,14 +41,13 @@ const phoneSchema = z
 
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .transform((text) => cleanText(text).toLowerCase())
   .refine(
     (email) => z.string().max(MAX_EMAIL_LENGTH).email().safeParse(email).success,
     translateIssue('emailInvalid'),
   )
 
-export const guestNameSchema = printableSchema.refine(
+const guestNameSchema = printableSchema.refine(
   (name) => countCharacters(name) <= MAX_GUEST_NAME_LENGTH,
   translateIssue('guestNameTooLong'),
 )
@@ -55,3 +56,28 @@ export const guestNameSchema = printableSchema.refine(
 export const contactSchema = z.object({ email: emailSchema, name: nameSchema, phone: phoneSchema })
 
 export type Contact = z.infer<typeof contactSchema>
+
+export const guestsSchema = z.object({ guestNames: z.array(guestNameSchema) })
+
+export const bookingFormSchema = contactSchema.merge(guestsSchema)
+
+export type BookingForm = z.infer<typeof bookingFormSchema>
+
+/** Returns one form value for each of `fieldCount` guest name fields. */
+export function resizeGuestNames(guestNames: string[], fieldCount: number): string[] {
+  return Array.from({ length: fieldCount }, (_, index) => guestNames[index] ?? '')
+}
+
+const SERVER_FIELD_MESSAGES = {
+  email: 'emailInvalid',
+  name: 'nameLength',
+  phone: 'phoneInvalid',
+} as const
+
+/** Returns the contact fields that the server refused in `error`, each with its message. */
+export function getContactErrors({ details }: ApiError): [keyof Contact, string][] {
+  return contactSchema
+    .keyof()
+    .options.filter((name) => details.fields?.some(({ field }) => field === name))
+    .map((name) => [name, i18n.t(`validation.${SERVER_FIELD_MESSAGES[name]}`)])
+}

@@ -9,3 +9,6 @@ export const deviceRegistered = createAction<{ language: Language }>('device/reg
 
 /** The client made a booking on this phone. */
 export const bookingConfirmed = createAction<{ bookingId: string }>('booking/confirmed')
+
+/** The client joined a waitlist on this phone. */
+export const waitlistJoined = createAction('waitlist/joined')

@@ -1,5 +1,7 @@
 import axios from 'axios'
 import MockAdapter from 'axios-mock-adapter'
+import { getCalendarDate } from '../../src/global/dates'
+import { buildBookingPage, CANGGU, KEMANG, MAT, TOWEL } from './builders'
 
 export const API_URL = 'http://api.test'
 export const DEVICE_TOKEN = 'device-token'
@@ -11,6 +13,28 @@ export const server = new MockAdapter(axios)
 export function resetServer() {
   server.reset()
   server.onPost('/devices').reply(201, { deviceToken: DEVICE_TOKEN })
+  server.onPatch('/devices/current').reply(204)
+  server.onGet('/studios').reply(200, [CANGGU, KEMANG])
+  server.onGet(`/studios/${CANGGU.id}/services`).reply(200, [MAT, TOWEL])
+  server.onGet(`/studios/${KEMANG.id}/services`).reply(200, [])
+  server.onGet('/waitlist').reply(200, [])
+  serveBookings([])
+  serveSessions([])
+}
+
+export function serveBookings(bookings) {
+  server.onGet('/bookings').reply(200, buildBookingPage(bookings))
+}
+
+/** Serves each session by its id, and under its studio and date. */
+export function serveSessions(sessions) {
+  server.onGet('/sessions').reply(({ params: { date, studioId } }) => {
+    const { timezone } = studioId === CANGGU.id ? CANGGU : KEMANG
+    const isListed = (session) =>
+      session.studioId === studioId && getCalendarDate(session.startsAt, timezone) === date
+    return [200, sessions.filter(isListed)]
+  })
+  sessions.forEach((session) => server.onGet(`/sessions/${session.id}`).reply(200, session))
 }
 
 /** Returns the requests sent to `url`, oldest first, with their JSON bodies parsed. */

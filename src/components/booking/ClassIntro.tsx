@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { formatDay, formatTimeRange, getZoneName } from '../../global/dates'
+import { formatStudioName } from '../../global/sessions'
+import { joinParts } from '../../global/text'
+import { colors, spacing } from '../../global/theme'
+import Avatar from '../Avatar'
+import AvailabilityTag from '../schedule/AvailabilityTag'
+import Text from '../Text'
+import type { LoadedSession } from './SessionLoader'
+
+type Props = LoadedSession & { now: number }
+
+/** The class's title, time, trainer and description. Its top continues the black header. */
+export default function ClassIntro({ now, session, studio }: Props): ReactElement {
+  const { t } = useTranslation(['booking', 'common', 'schedule'])
+  const { timezone } = studio
+  const day = formatDay(session.startsAt, timezone, now)
+  const time = `${formatTimeRange(session, timezone)} ${getZoneName(timezone)}`
+  return (
+    <>
+      <View style={styles.hero}>
+        <Text color="onPrimarySecondary" variant="label">
+          {joinParts(
+            t(`common:classTypes.${session.type}`),
+            t('schedule:duration', { minutes: session.durationMin }),
+          )}
+        </Text>
+        <Text color="onPrimary" role="heading" variant="display">
+          {session.title}
+        </Text>
+        <Text color="onPrimarySecondary" variant="small">
+          {joinParts(`${day}, ${time}`, formatStudioName(studio))}
+        </Text>
+      </View>
+      <View style={styles.about}>
+        <View style={styles.trainer}>
+          <Avatar name={session.trainerName} />
+          <View style={styles.trainerName}>
+            <Text variant="smallMedium">{session.trainerName}</Text>
+            <Text color="textSecondary" variant="caption">
+              {t('trainer')}
+            </Text>
+          </View>
+          <AvailabilityTag now={now} session={session} />
+        </View>
+        {session.description !== '' && <Text>{session.description}</Text>}
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  about: {
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.lg,
+  },
+  hero: {
+    backgroundColor: colors.primary,
+    gap: 2,
+    paddingBottom: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+  },
+  trainer: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  trainerName: { flex: 1 },
+})

@@ -1,0 +1,10 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import useIsOnline from '../../hooks/useIsOnline'
+import Banner from '../Banner'
+
+export default function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation('booking')
+  return useIsOnline() ? null : <Banner icon={WifiOff} message={t('offline')} />
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type MemberCardResponse, useCancelBookingMutation } from '../../api/generated'
+import { getBookingErrorMessage } from '../../global/bookingErrors'
+import { formatDateAndTime } from '../../global/dates'
+import type { LocalTicket } from '../../global/tickets'
+import { showToast } from '../../global/toast'
+import { selectMemberCards } from '../../redux/cards'
+import { useAppSelector } from '../../redux/hooks'
+import ConfirmationSheet from '../ConfirmationSheet'
+
+type Props = { onClose: () => void; ticket: LocalTicket; visible: boolean }
+
+export default function CancelBookingSheet({ onClose, ticket, visible }: Props): ReactElement {
+  const { t } = useTranslation('tickets')
+  const [cancelBooking, { error, isLoading, reset }] = useCancelBookingMutation()
+  const cards: MemberCardResponse[] = useAppSelector(selectMemberCards)
+  const { creditsUsed, partySize, sessionSnapshot: session, studio } = ticket
+
+  const summary = t('cancel.summary', {
+    count: partySize,
+    time: formatDateAndTime(session.startsAt, studio.timezone),
+    title: session.title,
+  })
+  const cardName =
+    cards.find(({ id }) => id === ticket.memberCardId)?.name ?? t('cancel.unnamedCard')
+  const credits = t('cancel.credits', { card: cardName, count: creditsUsed })
+
+  function close(): void {
+    reset()
+    onClose()
+  }
+
+  async function confirm(): Promise<void> {
+    const { data } = await cancelBooking({ id: ticket.bookingId })
+    if (data) {
+      close()
+      showToast('success', t('cancel.done'))
+    }
+  }
+
+  return (
+    <ConfirmationSheet
+      busy={isLoading}
+      cancelLabel={t('cancel.keep')}
+      confirmLabel={t('cancel.action')}
+      destructive
+      error={error && getBookingErrorMessage(error)}
+      message={creditsUsed > 0 ? `${summary} ${credits}` : summary}
+      onClose={close}
+      onConfirm={() => void confirm()}
+      title={t('cancel.title')}
+      visible={visible}
+    />
+  )
+}

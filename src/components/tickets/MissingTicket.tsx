@@ -1,0 +1,38 @@
+import TicketX from 'lucide-react-native/icons/ticket-x'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useListBookingsQuery } from '../../api/generated'
+import useAppNavigation from '../../hooks/useAppNavigation'
+import Button from '../Button'
+import EmptyState from '../EmptyState'
+import ErrorState from '../ErrorState'
+import Header from '../Header'
+import Screen from '../Screen'
+import Skeleton from '../Skeleton'
+
+/** Shown for a booking that is not stored on the phone, while the server is asked for it. */
+export default function MissingTicket(): ReactElement {
+  const { t } = useTranslation(['tickets', 'common'])
+  const navigation = useAppNavigation()
+  const query = useListBookingsQuery({}, { refetchOnMountOrArgChange: true })
+
+  function renderContent(): ReactElement {
+    if (query.isFetching) {
+      return <Skeleton rowCount={3} />
+    }
+    if (query.isError) {
+      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+    }
+    return (
+      <EmptyState icon={TicketX} message={t('missing.message')} title={t('missing.title')}>
+        <Button label={t('common:findMine')} onPress={() => navigation.navigate('Restore')} />
+      </EmptyState>
+    )
+  }
+
+  return (
+    <Screen header={<Header title={t('ticketTitle')} />} scroll>
+      {renderContent()}
+    </Screen>
+  )
+}

@@ -1,0 +1,41 @@
+import type { ClassSessionResponse, StudioResponse } from '../api/generated'
+import { getEndTime, getTimestamp } from './dates'
+
+export const MAX_PARTY_SIZE = 6
+
+export type Availability = 'cancelled' | 'ended' | 'full' | 'open' | 'started'
+
+export function hasStarted(session: ClassSessionResponse, now: number): boolean {
+  return getTimestamp(session.startsAt) <= now
+}
+
+export function hasEnded(session: ClassSessionResponse, now: number): boolean {
+  return getEndTime(session) <= now
+}
+
+export function getAvailability(session: ClassSessionResponse, now: number): Availability {
+  if (session.status === 'cancelled') {
+    return 'cancelled'
+  }
+  if (hasEnded(session, now)) {
+    return 'ended'
+  }
+  if (hasStarted(session, now)) {
+    return 'started'
+  }
+  return session.spotsLeft > 0 ? 'open' : 'full'
+}
+
+/** Whether the class takes neither bookings nor waitlist entries. */
+export function isClosed(availability: Availability): boolean {
+  return availability !== 'open' && availability !== 'full'
+}
+
+/** Returns "Lentur Canggu" for the studio named "Canggu". */
+export function formatStudioName(studio: StudioResponse): string {
+  return `Lentur ${studio.name}`
+}
+
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name
+}
