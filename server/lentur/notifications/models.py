@@ -2,12 +2,13 @@ import enum
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lentur.auth.models import Account
+from lentur.clock import get_current_time
 from lentur.database import Base, CreationTime, PrimaryKey
-from lentur.devices.models import Device
+from lentur.devices.models import Device, Platform
 
 
 class Channel(enum.StrEnum):
@@ -18,15 +19,29 @@ class Channel(enum.StrEnum):
 class DeliveryStatus(enum.StrEnum):
     PENDING = "pending"
     SENT = "sent"
+    # Delivery did not succeed, and an admin can retry it.
     FAILED = "failed"
+    # Delivery was not attempted: the row expired, or its recipient cannot be reached.
     DROPPED = "dropped"
+
+
+class FailureReason(enum.StrEnum):
+    NO_PUSH_TOKEN = "no_push_token"
+    NOT_CONFIGURED = "not_configured"
+    CREDENTIALS_REJECTED = "credentials_rejected"
+    MESSAGE_REJECTED = "message_rejected"
+    UNAVAILABLE = "unavailable"
+    INTERNAL_ERROR = "internal_error"
 
 
 class Notification(Base):
     """An outbox row: one push or email, written in the transaction that causes it."""
 
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "due_at", postgresql_where=text("status = 'pending'")),)
+    __table_args__ = (
+        Index(None, "due_at", postgresql_where=text("status = 'pending'")),
+        Index(None, "status", "due_at", postgresql_where=text("status <> 'pending'")),
+    )
 
     id: Mapped[PrimaryKey]
     channel: Mapped[Channel]
@@ -39,6 +54,38 @@ class Notification(Base):
     subject_id: Mapped[str] = mapped_column(index=True)
     context: Mapped[dict[str, Any]]
     status: Mapped[DeliveryStatus] = mapped_column(default=DeliveryStatus.PENDING)
+    # The time of the next attempt. Once the row is no longer pending, the time of the last one.
     due_at: Mapped[datetime]
     expires_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+    attempt_count: Mapped[int] = mapped_column(server_default="0")
+    failure_reason: Mapped[FailureReason | None]
+    # A retry skips the phones that already received the push.
+    delivered_token_ids: Mapped[list[str]] = mapped_column(server_default="{}")
+
+    def has_expired(self) -> bool:
+        return self.expires_at is not None and self.expires_at <= get_current_time()
+
+
+class PushToken(Base):
+    """A phone's FCM token. A phone on which a trainer is signed in has a row for each owner."""
+
+    __tablename__ = "push_tokens"
+    __table_args__ = (
+        CheckConstraint("(device_id IS NULL) <> (account_id IS NULL)", name="one_owner"),
+        Index(
+            "uq_push_tokens_trainer_token",
+            "token",
+            unique=True,
+            postgresql_where=text("account_id IS NOT NULL"),
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    token: Mapped[str] = mapped_column(index=True)
+    platform: Mapped[Platform]
+    device_id: Mapped[str | None] = mapped_column(ForeignKey(Device.id), unique=True)
+    account_id: Mapped[str | None] = mapped_column(ForeignKey(Account.id), index=True)
+    # The account's value at registration. It stops matching when the account's sign-ins end.
+    auth_subject: Mapped[str | None]
+    registered_at: Mapped[CreationTime]

@@ -4,14 +4,16 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.after_commit import enqueue_after_commit
 from lentur.clock import get_current_time
 from lentur.notifications.models import Channel, DeliveryStatus, Notification
 
-DELIVERY_JOB_NAME = "deliver_notifications"
+DELIVERY_JOB_NAMES = {Channel.PUSH: "deliver_pushes", Channel.EMAIL: "deliver_emails"}
+# An admin can retry a failed row, so it counts as undelivered.
+IS_UNDELIVERED = Notification.status.in_([DeliveryStatus.PENDING, DeliveryStatus.FAILED])
 
 
 @dataclass(frozen=True)
@@ -54,7 +56,7 @@ def queue_notification(
         )
         session.add(notification)
         if due_at is None:
-            enqueue_after_commit(session, DELIVERY_JOB_NAME)
+            enqueue_after_commit(session, DELIVERY_JOB_NAMES[channel])
 
 
 async def discard_pending_notifications(
@@ -64,6 +66,21 @@ async def discard_pending_notifications(
         delete(Notification).where(
             Notification.subject_id.in_(subject_ids),
             Notification.kind == kind,
-            Notification.status == DeliveryStatus.PENDING,
+            IS_UNDELIVERED,
         )
+    )
+
+
+async def readdress_pending_notifications(
+    session: AsyncSession, subject_ids: Collection[str], device_id: str
+) -> None:
+    """Send a client's undelivered notifications about `subject_ids` to `device_id` instead."""
+    await session.execute(
+        update(Notification)
+        .where(
+            Notification.subject_id.in_(subject_ids),
+            Notification.account_id.is_(None),
+            IS_UNDELIVERED,
+        )
+        .values(device_id=device_id)
     )

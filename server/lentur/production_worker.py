@@ -1,0 +1,22 @@
+"""The production entry point of the worker.
+
+Only the worker sends pushes and mail, so API processes do not load those libraries.
+"""
+
+from collections.abc import Collection
+from dataclasses import replace
+
+from lentur.notifications.firebase_sender import create_push_sender
+from lentur.notifications.smtp_sender import create_mail_sender
+from lentur.production import create_production_adapters
+from lentur.settings import Settings
+from lentur.worker import run_worker
+
+
+def run_production_worker(settings: Settings, queues: Collection[str], concurrency: int) -> None:
+    adapters = replace(
+        create_production_adapters(settings),
+        push_sender=create_push_sender(settings),
+        mail_sender=create_mail_sender(settings),
+    )
+    run_worker(settings, adapters, queues, concurrency)
