@@ -1,0 +1,145 @@
+"""Whether a class can be held: its studio is open and its trainer is free.
+
+The checks are reliable only under the timetable's lock.
+"""
+
+from collections.abc import Collection, Sequence
+from datetime import date, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from lentur.auth.models import Account, Role
+from lentur.clock import get_current_time
+from lentur.schedule.announcements import publish_class_change
+from lentur.schedule.models import CancellationReason, ClassSession, ClassStatus, Closure
+from lentur.schedule.service import CLASSES
+from lentur.studios.models import Studio
+from lentur.timetable.drafts import MAX_DURATION_MIN
+from lentur.timetable.errors import (
+    StudioClosedError,
+    TrainerConflictError,
+    TrainerNotAssignableError,
+)
+
+CheckedClass = aliased(ClassSession)
+
+
+async def list_assignable_trainers(session: AsyncSession, studio_id: str) -> Sequence[Account]:
+    trainers = await session.scalars(
+        select(Account)
+        .where(
+            Account.role == Role.TRAINER,
+            Account.active,
+            Account.studios.any(Studio.id == studio_id),
+        )
+        .order_by(Account.name)
+    )
+    return trainers.all()
+
+
+async def get_assignable_trainer(session: AsyncSession, studio_id: str, trainer_id: str) -> Account:
+    for trainer in await list_assignable_trainers(session, studio_id):
+        if trainer.id == trainer_id:
+            return trainer
+    raise TrainerNotAssignableError(f"{trainer_id} is not an active trainer of studio {studio_id}")
+
+
+async def list_closures(session: AsyncSession, studio_id: str, from_day: date) -> Sequence[Closure]:
+    """Return the closures that end on or after `from_day`, earliest first."""
+    closures = await session.scalars(
+        select(Closure)
+        .where(Closure.studio_id == studio_id, Closure.last_day >= from_day)
+        .order_by(Closure.first_day)
+    )
+    return closures.all()
+
+
+async def filter_closed_classes(
+    session: AsyncSession, classes: Sequence[ClassSession]
+) -> list[ClassSession]:
+    """Return those of one studio's `classes` that start on a day of a closure."""
+    if not classes:
+        return []
+    first_day = min(class_session.local_date for class_session in classes)
+    closures = await list_closures(session, classes[0].studio_id, first_day)
+    return [
+        class_session
+        for class_session in classes
+        if any(closure.includes_day(class_session.local_date) for closure in closures)
+    ]
+
+
+async def find_overlapping_class(
+    session: AsyncSession, classes: Collection[ClassSession]
+) -> ClassSession | None:
+    """Return the earliest scheduled class, in any studio, that shares a trainer and a moment."""
+    await session.flush()
+    return await session.scalar(
+        CLASSES.join(CheckedClass, CheckedClass.trainer_id == ClassSession.trainer_id)
+        .where(
+            CheckedClass.id.in_([class_session.id for class_session in classes]),
+            ClassSession.id != CheckedClass.id,
+            ClassSession.status == ClassStatus.SCHEDULED,
+            ClassSession.starts_at < CheckedClass.ends_at,
+            ClassSession.ends_at > CheckedClass.starts_at,
+            # Implied by the previous condition; it bounds the index scan.
+            ClassSession.starts_at > CheckedClass.starts_at - timedelta(minutes=MAX_DURATION_MIN),
+        )
+        .order_by(ClassSession.starts_at)
+        .limit(1)
+    )
+
+
+async def require_available(session: AsyncSession, classes: Sequence[ClassSession]) -> None:
+    if closed_classes := await filter_closed_classes(session, classes):
+        raise StudioClosedError(closed_classes[0].local_date)
+    if other := await find_overlapping_class(session, classes):
+        raise TrainerConflictError(
+            other.trainer.name, other.title, other.studio.name, other.local_start
+        )
+
+
+def set_cancellation(class_session: ClassSession, reason: CancellationReason | None) -> None:
+    class_session.cancellation_reason = reason
+    class_session.status = ClassStatus.SCHEDULED if reason is None else ClassStatus.CANCELLED
+
+
+async def schedule_where_possible(
+    session: AsyncSession, classes: Sequence[ClassSession]
+) -> list[ClassSession]:
+    """Schedule or suspend each of one studio's unbooked `classes`; return the scheduled ones."""
+    if not classes:
+        return []
+    closed_classes = await filter_closed_classes(session, classes)
+    trainers = await list_assignable_trainers(session, classes[0].studio_id)
+    # One at a time, because two of the classes may overlap each other.
+    for class_session in classes:
+        reason = None
+        if class_session in closed_classes:
+            reason = CancellationReason.CLOSURE
+        elif class_session.trainer not in trainers or await find_overlapping_class(
+            session, [class_session]
+        ):
+            reason = CancellationReason.TRAINER_UNAVAILABLE
+        set_cancellation(class_session, reason)
+        publish_class_change(session, class_session)
+    return filter_scheduled_classes(classes)
+
+
+def filter_scheduled_classes(classes: Collection[ClassSession]) -> list[ClassSession]:
+    return [
+        class_session for class_session in classes if class_session.status is ClassStatus.SCHEDULED
+    ]
+
+
+async def list_classes_without_trainer(session: AsyncSession) -> Sequence[ClassSession]:
+    """Return the upcoming classes of all studios that are suspended until a trainer is chosen."""
+    classes = await session.scalars(
+        CLASSES.where(
+            ClassSession.cancellation_reason == CancellationReason.TRAINER_UNAVAILABLE,
+            ClassSession.starts_at > get_current_time(),
+        ).order_by(ClassSession.starts_at)
+    )
+    return classes.all()
