@@ -11,12 +11,12 @@ const SCRIPTED_PUSHES = {
   'Trainer alert': {
     title: 'New booking',
     body: 'Ana, party 3, booked Deep Stretch at 09:00 WITA',
-    data: { type: 'trainer_booking', sessionId: 'scripted' },
+    data: { type: 'trainer_new_booking', sessionId: 'scripted' },
   },
   Reply: {
     title: 'Lentur Canggu',
     body: 'See you tomorrow!',
-    data: { type: 'message', threadId: 'scripted' },
+    data: { type: 'studio_message', threadId: 'scripted' },
   },
 }
 
