@@ -1,13 +1,14 @@
 """Locking member cards and changing their credits."""
 
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.after_commit import LiveTopic, notify_device
+from lentur.cards.errors import CardNotFoundError
 from lentur.cards.models import CardStatus, LedgerEntry, MemberCard
 from lentur.clock import get_current_date, get_day_end
 
@@ -18,6 +19,11 @@ RETURNED_CREDIT_VALID_DAYS = 7
 def calculate_expiry(valid_days: int) -> datetime:
     """Return the end of the day that is `valid_days` after today, Jakarta time."""
     return get_day_end(get_current_date(CARD_ZONE) + timedelta(days=valid_days), CARD_ZONE)
+
+
+def get_last_valid_day(expires_at: datetime) -> date:
+    """Return the Jakarta date that the exclusive `expires_at` ends."""
+    return (expires_at - timedelta(microseconds=1)).astimezone(CARD_ZONE).date()
 
 
 async def lock_member_cards(
@@ -35,6 +41,13 @@ async def lock_member_cards(
         .execution_options(populate_existing=True)
     )
     return {card.id: card for card in cards}
+
+
+async def lock_member_card(session: AsyncSession, card_id: str) -> MemberCard:
+    card = (await lock_member_cards(session, [card_id])).get(card_id)
+    if card is None:
+        raise CardNotFoundError(f"No member card has id {card_id}")
+    return card
 
 
 def is_valid_at(card: MemberCard, instant: datetime) -> bool:

@@ -1,0 +1,98 @@
+"""Refunding a member card, which depends on both cards and bookings."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from lentur.bookings.models import Booking
+from lentur.bookings.queries import BOOKINGS
+from lentur.bookings.upcoming import build_upcoming_filter
+from lentur.cards.credits import apply_ledger_entry, lock_member_card
+from lentur.cards.desk import DeskTransaction, require_paid, require_unchanged_balance
+from lentur.cards.errors import CardChangeRefusedError
+from lentur.cards.models import CardStatus, LedgerEntry, LedgerReason, MemberCard
+from lentur.errors import DomainError
+from lentur.payments.models import Payment
+from lentur.schedule.models import ClassSession
+
+
+class CardInUseError(DomainError):
+    code = "card_in_use"
+
+    def __init__(self, bookings: Sequence[Booking]) -> None:
+        descriptions = "; ".join(describe_booking(booking) for booking in bookings)
+        super().__init__(
+            f"This card pays for upcoming bookings: {descriptions}. "
+            "Cancel them, or remove the card from them, before the refund"
+        )
+
+
+def describe_booking(booking: Booking) -> str:
+    class_session = booking.class_session
+    starts_at = class_session.starts_at.astimezone(class_session.studio.zone)
+    return f"{class_session.title} on {starts_at:%d %b at %H:%M %Z} ({booking.name})"
+
+
+async def list_upcoming_card_bookings(session: AsyncSession, card_id: str) -> Sequence[Booking]:
+    bookings = await session.scalars(
+        BOOKINGS.where(Booking.member_card_id == card_id, build_upcoming_filter()).order_by(
+            ClassSession.starts_at
+        )
+    )
+    return bookings.all()
+
+
+async def list_card_payments(session: AsyncSession, card_id: str) -> Sequence[Payment]:
+    payments = await session.scalars(
+        select(Payment)
+        .where(Payment.member_card_id == card_id)
+        .order_by(Payment.taken_at)
+        .options(joinedload(Payment.taken_by))
+    )
+    return payments.all()
+
+
+def calculate_unspent_value(card: MemberCard) -> int:
+    """Return the share of the price that the remaining credits stand for."""
+    return card.price * min(card.credits_left, card.credits) // card.credits
+
+
+async def refund_card(
+    session: AsyncSession,
+    card_id: str,
+    *,
+    amount: int,
+    expected_credits_left: int,
+    note: str,
+    transaction: DeskTransaction,
+) -> None:
+    """Pay back `amount` and end the card. `expected_credits_left` is what the admin saw."""
+    # A booking takes the same lock before it spends, so none can commit after the check below.
+    card = await lock_member_card(session, card_id)
+    require_paid(card)
+    if bookings := await list_upcoming_card_bookings(session, card.id):
+        raise CardInUseError(bookings)
+    require_unchanged_balance(card, expected_credits_left)
+    if not 0 <= amount <= card.price:
+        raise CardChangeRefusedError("A refund cannot be more than the price that was paid")
+
+    card.status = CardStatus.REFUNDED
+    entry = LedgerEntry(
+        credit_change=-card.credits_left,
+        reason=LedgerReason.REFUND,
+        admin_id=transaction.admin.id,
+        note=note,
+    )
+    apply_ledger_entry(session, card, entry)
+    if amount > 0:
+        payment = Payment(
+            member_card_id=card.id,
+            studio_id=transaction.studio_id,
+            taken_by_id=transaction.admin.id,
+            amount=-amount,
+            method=transaction.method,
+        )
+        session.add(payment)
+    await session.flush()
