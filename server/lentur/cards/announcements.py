@@ -4,9 +4,9 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lentur.cards.credits import CARD_ZONE, get_last_valid_day
+from lentur.cards.credits import get_last_valid_time
 from lentur.cards.models import MemberCard
-from lentur.clock import get_current_date, get_current_time
+from lentur.clock import get_current_time
 from lentur.notifications.models import Channel
 from lentur.notifications.outbox import Recipient, queue_notification
 from lentur.payments.models import PaymentMethod
@@ -25,7 +25,7 @@ def build_card_context(card: MemberCard) -> dict[str, object]:
         "card_name": card.name,
         "name": card.owner_name,
         "credits_left": card.credits_left,
-        "last_valid_day": card.expires_at and get_last_valid_day(card.expires_at).isoformat(),
+        "last_valid_at": card.expires_at and get_last_valid_time(card.expires_at).isoformat(),
     }
 
 
@@ -35,7 +35,7 @@ def send_receipt(session: AsyncSession, card: MemberCard, method: PaymentMethod)
         "price": card.price,
         "payment_method": method,
         "payment_ref": card.payment_ref,
-        "payment_day": get_current_date(CARD_ZONE).isoformat(),
+        "paid_at": get_current_time().isoformat(),
         "is_on_phone": card.device_id is not None,
     }
     queue_notification(

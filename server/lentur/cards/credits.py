@@ -1,7 +1,7 @@
 """Locking member cards and changing their credits."""
 
 from collections.abc import Iterable
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -21,9 +21,9 @@ def calculate_expiry(valid_days: int) -> datetime:
     return get_day_end(get_current_date(CARD_ZONE) + timedelta(days=valid_days), CARD_ZONE)
 
 
-def get_last_valid_day(expires_at: datetime) -> date:
-    """Return the Jakarta date that the exclusive `expires_at` ends."""
-    return (expires_at - timedelta(microseconds=1)).astimezone(CARD_ZONE).date()
+def get_last_valid_time(expires_at: datetime) -> datetime:
+    """Return the Jakarta time just before the exclusive `expires_at`, for showing its date."""
+    return (expires_at - timedelta(seconds=1)).astimezone(CARD_ZONE)
 
 
 async def lock_member_cards(

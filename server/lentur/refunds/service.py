@@ -14,6 +14,7 @@ from lentur.cards.desk import DeskTransaction, require_paid, require_unchanged_b
 from lentur.cards.errors import CardChangeRefusedError
 from lentur.cards.models import CardStatus, LedgerEntry, LedgerReason, MemberCard
 from lentur.errors import DomainError
+from lentur.formatting import format_datetime
 from lentur.payments.models import Payment
 from lentur.schedule.models import ClassSession
 
@@ -31,8 +32,8 @@ class CardInUseError(DomainError):
 
 def describe_booking(booking: Booking) -> str:
     class_session = booking.class_session
-    starts_at = class_session.starts_at.astimezone(class_session.studio.zone)
-    return f"{class_session.title} on {starts_at:%d %b at %H:%M %Z} ({booking.name})"
+    start = format_datetime(class_session.starts_at, class_session.studio.zone)
+    return f"{class_session.title} on {start} ({booking.name})"
 
 
 async def list_upcoming_card_bookings(session: AsyncSession, card_id: str) -> Sequence[Booking]:
