@@ -5,7 +5,7 @@ from alembic import op
 
 
 revision = "cards"
-down_revision = "trainer_access"
+down_revision = "inbox"
 
 
 def upgrade() -> None:
