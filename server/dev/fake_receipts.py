@@ -39,7 +39,7 @@ class FakeReceiptVerifier:
         # A connection for each call, because every job of the worker has its own event loop.
         async with Redis.from_url(self.redis_url, decode_responses=True) as redis:
             if state := await redis.get(f"{self.key_prefix}:state:{receipt}"):
-                return ReceiptState(state)
+                return ReceiptState(str(state))
             first_check_time = await redis.set(
                 f"{self.key_prefix}:first_check:{receipt}", now, nx=True, get=True, ex=KEY_LIFETIME
             )

@@ -1,4 +1,9 @@
-import { api, type CreditEntryPage, type MemberCardPage, type MemberCardResponse } from './generated'
+import {
+  api,
+  type CreditEntryPage,
+  type MemberCardPage,
+  type MemberCardResponse,
+} from './generated'
 
 /** The paginated card endpoints, read across their pages. */
 export const cardsApi = api.injectEndpoints({

@@ -7,6 +7,7 @@ export const addTagTypes = [
   "devices",
   "waitlist",
   "cards",
+  "restore",
   "inbox",
   "media",
   "privacy",
@@ -189,6 +190,43 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["waitlist"],
       }),
+      listCardProducts: build.query<
+        ListCardProductsApiResponse,
+        ListCardProductsApiArg
+      >({
+        query: () => ({ url: `/cards` }),
+        providesTags: ["cards"],
+      }),
+      createPurchase: build.mutation<
+        CreatePurchaseApiResponse,
+        CreatePurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cards/purchase`,
+          method: "POST",
+          body: queryArg.purchaseRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["cards"],
+      }),
+      getPurchase: build.query<GetPurchaseApiResponse, GetPurchaseApiArg>({
+        query: (queryArg) => ({
+          url: `/cards/purchase/${encodeURIComponent(String(queryArg.ref))}`,
+        }),
+        providesTags: ["cards"],
+      }),
+      cancelPurchase: build.mutation<
+        CancelPurchaseApiResponse,
+        CancelPurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cards/purchase/${encodeURIComponent(String(queryArg.ref))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["cards"],
+      }),
       listMemberCards: build.query<
         ListMemberCardsApiResponse,
         ListMemberCardsApiArg
@@ -200,6 +238,40 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["cards"],
+      }),
+      listCreditEntries: build.query<
+        ListCreditEntriesApiResponse,
+        ListCreditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/member-cards/${encodeURIComponent(String(queryArg.id))}/history`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["cards"],
+      }),
+      requestRestoreCode: build.mutation<
+        RequestRestoreCodeApiResponse,
+        RequestRestoreCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/restore/code`,
+          method: "POST",
+          body: queryArg.restoreCodeRequest,
+        }),
+        invalidatesTags: ["restore"],
+      }),
+      restoreRecords: build.mutation<
+        RestoreRecordsApiResponse,
+        RestoreRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/restore`,
+          method: "POST",
+          body: queryArg.restoreRequest,
+        }),
+        invalidatesTags: ["restore"],
       }),
       listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
         query: () => ({ url: `/threads` }),
@@ -402,10 +474,44 @@ export type LeaveWaitlistApiResponse = unknown;
 export type LeaveWaitlistApiArg = {
   id: string;
 };
+export type ListCardProductsApiResponse =
+  /** status 200 Successful Response */ CardProductResponse[];
+export type ListCardProductsApiArg = void;
+export type CreatePurchaseApiResponse =
+  /** status 201 Successful Response */ PurchaseResponse;
+export type CreatePurchaseApiArg = {
+  "Idempotency-Key": string;
+  purchaseRequest: PurchaseRequest;
+};
+export type GetPurchaseApiResponse =
+  /** status 200 Successful Response */ PurchaseResponse;
+export type GetPurchaseApiArg = {
+  ref: string;
+};
+export type CancelPurchaseApiResponse =
+  /** status 200 Successful Response */ PurchaseResponse;
+export type CancelPurchaseApiArg = {
+  ref: string;
+};
 export type ListMemberCardsApiResponse =
   /** status 200 Successful Response */ MemberCardPage;
 export type ListMemberCardsApiArg = {
   cursor?: string | null;
+};
+export type ListCreditEntriesApiResponse =
+  /** status 200 Successful Response */ CreditEntryPage;
+export type ListCreditEntriesApiArg = {
+  id: string;
+  cursor?: string | null;
+};
+export type RequestRestoreCodeApiResponse = unknown;
+export type RequestRestoreCodeApiArg = {
+  restoreCodeRequest: RestoreCodeRequest;
+};
+export type RestoreRecordsApiResponse =
+  /** status 200 Successful Response */ RestoreResponse;
+export type RestoreRecordsApiArg = {
+  restoreRequest: RestoreRequest;
 };
 export type ListThreadsApiResponse =
   /** status 200 Successful Response */ ThreadResponse[];
@@ -701,22 +807,99 @@ export type WaitlistRequest = {
   sessionId: string;
   partySize: number;
 };
-export type CardStatus = "pending" | "active" | "expired" | "refunded";
-export type MemberCardResponse = {
-  id: string;
-  productId: string;
+export type IncludedService = {
+  name: string;
+  /** Studio names, or empty if every studio that offers the service includes it. */
+  onlyAt: string[];
+};
+export type CardProductResponse = {
   name: string;
   credits: number;
-  creditsLeft: number;
   coveredClassTypes: ClassType[];
   includedServiceIds: string[];
+  includedServices: IncludedService[];
+  validDays: number;
+  price: number;
+  id: string;
+  currency?: string;
+};
+export type PurchaseStatus =
+  "pending" | "paid" | "declined" | "cancelled" | "lapsed";
+export type CardStatus = "pending" | "active" | "expired" | "refunded";
+export type MemberCardResponse = {
+  name: string;
+  credits: number;
+  coveredClassTypes: ClassType[];
+  includedServiceIds: string[];
+  includedServices: IncludedService[];
+  validDays: number;
+  price: number;
+  id: string;
+  productId: string;
+  ownerEmail: string | null;
+  ownerPhone: string | null;
+  creditsLeft: number;
   status: CardStatus;
+  /** The first instant at which it is invalid. */
   expiresAt: string | null;
+  /** Set while the card awaits payment at the studio: when it lapses. */
+  payBy: string | null;
   paymentRef: string;
+};
+export type PurchaseResponse = {
+  paymentRef: string;
+  status: PurchaseStatus;
+  /** Null if the purchase ended unpaid, or the card is now on another phone. */
+  card: MemberCardResponse | null;
+};
+export type PurchaseRequest = {
+  name: string;
+  phone: string;
+  email: string;
+  productId: string;
+  /** The store's receipt. Without it, the client pays at the studio. */
+  receipt?: string | null;
 };
 export type MemberCardPage = {
   items: MemberCardResponse[];
   nextCursor: string | null;
+};
+export type LedgerReason =
+  | "purchase"
+  | "booking"
+  | "booking_change"
+  | "cancellation"
+  | "adjustment"
+  | "expiry_change"
+  | "refund";
+export type CreditEntryClass = {
+  title: string;
+  startsAt: string;
+  timezone: string;
+};
+export type CreditEntryResponse = {
+  id: string;
+  creditChange: number;
+  reason: LedgerReason;
+  createdAt: string;
+  newExpiresAt: string | null;
+  session: CreditEntryClass | null;
+};
+export type CreditEntryPage = {
+  items: CreditEntryResponse[];
+  nextCursor: string | null;
+};
+export type RestoreCodeRequest = {
+  email: string;
+};
+export type RestoreResponse = {
+  cardCount: number;
+  bookingCount: number;
+  waitlistEntryCount: number;
+};
+export type RestoreRequest = {
+  email: string;
+  code: string;
 };
 export type Sender = "client" | "studio";
 export type MessageKind = "text" | "video" | "voice";
@@ -802,7 +985,14 @@ export const {
   useListWaitlistEntriesQuery,
   useJoinWaitlistMutation,
   useLeaveWaitlistMutation,
+  useListCardProductsQuery,
+  useCreatePurchaseMutation,
+  useGetPurchaseQuery,
+  useCancelPurchaseMutation,
   useListMemberCardsQuery,
+  useListCreditEntriesQuery,
+  useRequestRestoreCodeMutation,
+  useRestoreRecordsMutation,
   useListThreadsQuery,
   useOpenThreadMutation,
   useListMessagesQuery,
