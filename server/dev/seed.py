@@ -12,6 +12,7 @@ from dev.sample_data import SampleStudio, WeeklySlot
 from lentur.auth.models import Account, Role
 from lentur.bookings.models import Booking, BookingStatus, ServiceLine
 from lentur.cards.models import CardProduct
+from lentur.checkins.models import CheckInResult, Scan
 from lentur.clock import get_current_date, get_current_time
 from lentur.payments.models import STUDIO_PAYMENT_METHODS, Payment
 from lentur.schedule.models import ClassSession
@@ -108,7 +109,9 @@ async def seed_classes(session: AsyncSession, classes: list[ClassSession]) -> No
     bookings = [booking for class_session in classes for booking in build_bookings(class_session)]
     session.add_all([*classes, *bookings])
     await session.flush()
-    session.add_all(build_payment(booking) for booking in bookings if booking.paid_amount)
+    for booking in bookings:
+        if booking.status is BookingStatus.CHECKED_IN:
+            session.add_all([build_scan(booking), build_payment(booking)])
 
 
 def build_bookings(class_session: ClassSession) -> list[Booking]:
@@ -161,6 +164,15 @@ def build_booking(
         booking.checked_in_by_id = class_session.trainer_id
         booking.paid_amount = booking.total
     return booking
+
+
+def build_scan(booking: Booking) -> Scan:
+    return Scan(
+        account_id=booking.checked_in_by_id,
+        booking_id=booking.id,
+        result=CheckInResult.CHECKED_IN,
+        checked_in_at=booking.checked_in_at,
+    )
 
 
 def build_payment(booking: Booking) -> Payment:

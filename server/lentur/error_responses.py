@@ -23,6 +23,15 @@ ResponseDeclarations = dict[int | str, dict[str, Any]]
 # Connection exception, transaction rollback, insufficient resources, lock not available,
 # operator intervention.
 TRANSIENT_SQLSTATE_PREFIXES = ("08", "40", "53", "55P03", "57")
+# asyncpg's own exceptions and socket errors are raised unwrapped while connecting.
+DATABASE_ERRORS = (
+    DBAPIError,
+    PoolTimeoutError,
+    PostgresError,
+    InterfaceError,
+    ConnectionError,
+    TimeoutError,
+)
 MAX_REPORTED_FIELD_COUNT = 20
 
 
@@ -107,13 +116,6 @@ def install_error_handlers(app: FastAPI) -> None:
         response.headers.update(error.headers or {})
         return response
 
-    # asyncpg's own exceptions and socket errors are raised unwrapped while connecting.
-    @app.exception_handler(DBAPIError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(PostgresError)
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(ConnectionError)
-    @app.exception_handler(TimeoutError)
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         if not is_transient_database_error(error):
             raise error
@@ -121,3 +123,6 @@ def install_error_handlers(app: FastAPI) -> None:
         return build_domain_error_response(
             ServiceUnavailableError("The database is unavailable or busy; retry the request")
         )
+
+    for error_class in DATABASE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)

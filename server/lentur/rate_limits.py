@@ -2,6 +2,7 @@
 
 import math
 import time
+from contextlib import suppress
 from functools import cache
 
 from limits import RateLimitItem, parse_many
@@ -41,6 +42,12 @@ class RateLimiter:
                 await consume_quota(self.shared_counter, limit, key_parts, cost)
             except RedisError:
                 await consume_quota(self.local_counter, limit, key_parts, cost)
+
+    async def reset_limit(self, notation: str, *key_parts: str) -> None:
+        for limit in parse_limits(notation):
+            await self.local_counter.clear(limit, *key_parts)
+            with suppress(RedisError):
+                await self.shared_counter.clear(limit, *key_parts)
 
 
 async def consume_quota(

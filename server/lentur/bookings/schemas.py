@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Annotated, Self
 
-from pydantic import AfterValidator, AliasPath, Field, model_validator
+from pydantic import AfterValidator, AliasPath, BeforeValidator, Field, model_validator
 from pydantic_core import PydanticCustomError
 
 from lentur.bookings.models import BookingStatus, CancelledBy
@@ -64,13 +64,17 @@ class ServiceLineResponse(ApiModel):
     included: bool = Field(description="True if the member card makes this line free.")
 
 
+# Empty once it has been erased.
+ErasableText = Annotated[str, BeforeValidator(lambda value: value or "")]
+
+
 class BookingResponse(ApiModel):
     id: str
     code: str
     session_id: str
     name: str
-    phone: str
-    email: str
+    phone: ErasableText
+    email: ErasableText
     party_size: int
     guest_names: list[str]
     services: list[ServiceLineResponse]
