@@ -1,12 +1,19 @@
 """The adapters of the dev and acceptance servers."""
 
+from redis.asyncio import Redis
+
 from dev.fake_receipts import create_receipt_verifier
+from dev.fake_senders import FakeMailSender, FakePushSender
 from lentur.adapters import Adapters
 from lentur.inbox.transcription import create_transcriber
 from lentur.settings import Settings
 
 
 def create_dev_adapters(settings: Settings) -> Adapters:
+    redis = Redis.from_url(str(settings.redis_url))
     return Adapters(
-        receipt_verifier=create_receipt_verifier(), transcriber=create_transcriber(settings)
+        push_sender=FakePushSender(settings, redis),
+        mail_sender=FakeMailSender(settings, redis),
+        receipt_verifier=create_receipt_verifier(),
+        transcriber=create_transcriber(settings),
     )

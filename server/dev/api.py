@@ -3,6 +3,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev import sent_messages
 from dev.adapters import create_dev_adapters
 from dev.settings import DevSettings
 from lentur.main import create_app
@@ -13,6 +14,7 @@ LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 def create_dev_app() -> FastAPI:
     settings = DevSettings()
     app = create_app(settings, create_dev_adapters(settings))
+    app.include_router(sent_messages.router)
     # Only the browser preview needs CORS; a phone does not.
     app.add_middleware(
         CORSMiddleware,

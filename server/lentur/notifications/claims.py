@@ -21,7 +21,7 @@ from lentur.notifications.models import (
     Notification,
     PushToken,
 )
-from lentur.notifications.push_tokens import list_recipient_tokens
+from lentur.notifications.push_tokens import list_tokens_by_owner
 from lentur.schemas import Language
 
 LEASE_DURATION = timedelta(seconds=60)
@@ -82,11 +82,10 @@ async def claim_due_notifications(
         claim.notification.attempt_count += 1
         claim.notification.due_at = now + LEASE_DURATION
     if claims and channel is Channel.PUSH:
-        tokens = await list_recipient_tokens(session, [claim.notification for claim in claims])
+        tokens = await list_tokens_by_owner(session, [claim.notification for claim in claims])
         for claim in claims:
-            recipient_ids = (claim.notification.device_id, claim.notification.account_id)
-            claim.push_tokens = [
-                token for token in tokens if (token.device_id or token.account_id) in recipient_ids
+            claim.push_tokens = tokens[
+                claim.notification.device_id or claim.notification.account_id
             ]
     return claims
 

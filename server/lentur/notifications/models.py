@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from lentur.auth.models import Account
+from lentur.auth.models import Account, RefreshToken
 from lentur.clock import get_current_time
 from lentur.database import Base, CreationTime, PrimaryKey
 from lentur.devices.models import Device, Platform
@@ -72,20 +72,14 @@ class PushToken(Base):
 
     __tablename__ = "push_tokens"
     __table_args__ = (
-        CheckConstraint("(device_id IS NULL) <> (account_id IS NULL)", name="one_owner"),
-        Index(
-            "uq_push_tokens_trainer_token",
-            "token",
-            unique=True,
-            postgresql_where=text("account_id IS NOT NULL"),
-        ),
+        CheckConstraint("(device_id IS NULL) <> (sign_in_id IS NULL)", name="one_owner"),
     )
 
     id: Mapped[PrimaryKey]
     token: Mapped[str] = mapped_column(index=True)
     platform: Mapped[Platform]
     device_id: Mapped[str | None] = mapped_column(ForeignKey(Device.id), unique=True)
-    account_id: Mapped[str | None] = mapped_column(ForeignKey(Account.id), index=True)
-    # The account's value at registration. It stops matching when the account's sign-ins end.
-    auth_subject: Mapped[str | None]
-    registered_at: Mapped[CreationTime]
+    # A trainer's token ends with the sign-in that registered it.
+    sign_in_id: Mapped[str | None] = mapped_column(
+        ForeignKey(RefreshToken.id, ondelete="CASCADE"), unique=True
+    )

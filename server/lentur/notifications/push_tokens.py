@@ -1,39 +1,55 @@
 """The FCM tokens of devices and trainers."""
 
-from collections.abc import Collection, Sequence
+from collections import defaultdict
+from collections.abc import Collection
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from lentur.after_commit import enqueue_after_commit
-from lentur.auth.models import Account
+from lentur.auth.models import Account, RefreshToken
 from lentur.clock import get_current_time
-from lentur.devices.models import Device, Platform
-from lentur.notifications.models import Channel, DeliveryStatus, FailureReason, Notification, PushToken
+from lentur.notifications.models import (
+    Channel,
+    DeliveryStatus,
+    FailureReason,
+    Notification,
+    PushToken,
+)
 from lentur.notifications.outbox import DELIVERY_JOB_NAMES
+from lentur.notifications.schemas import PushTokenRequest
+
+# `PushToken.device_id` or `PushToken.sign_in_id`.
+OwnerColumn = InstrumentedAttribute[str | None]
 
 
-async def register_device_token(session: AsyncSession, device: Device, token: str) -> None:
-    """Replace the token of `device`, and take `token` away from the phone's earlier devices."""
+async def save_token(
+    session: AsyncSession, owner_column: OwnerColumn, owner_id: str, request: PushTokenRequest
+) -> None:
+    """Replace the owner's token, and take it from the phone's earlier owners of the same sort."""
     await session.execute(
-        delete(PushToken).where(PushToken.token == token, PushToken.device_id != device.id)
+        delete(PushToken).where(PushToken.token == request.token, owner_column != owner_id)
     )
-    values = {"token": token, "registered_at": get_current_time()}
+    values = {"token": request.token, "platform": request.platform}
     await session.execute(
         insert(PushToken)
-        .values(device_id=device.id, platform=device.platform, **values)
-        .on_conflict_do_update(index_elements=[PushToken.device_id], set_=values)
+        .values({owner_column.key: owner_id, **values})
+        .on_conflict_do_update(index_elements=[owner_column], set_=values)
     )
-    await release_waiting_pushes(session, device)
 
 
-async def release_waiting_pushes(session: AsyncSession, device: Device) -> None:
-    """Make the pushes due that found no token for `device`."""
+async def remove_token(session: AsyncSession, owner_column: OwnerColumn, owner_id: str) -> None:
+    await session.execute(delete(PushToken).where(owner_column == owner_id))
+
+
+async def release_waiting_pushes(session: AsyncSession, device_id: str) -> None:
+    """Make the pushes due that found no token for `device_id`."""
     await session.execute(
         update(Notification)
         .where(
-            Notification.device_id == device.id,
+            Notification.device_id == device_id,
             Notification.status == DeliveryStatus.PENDING,
             Notification.failure_reason == FailureReason.NO_PUSH_TOKEN,
         )
@@ -42,55 +58,31 @@ async def release_waiting_pushes(session: AsyncSession, device: Device) -> None:
     enqueue_after_commit(session, DELIVERY_JOB_NAMES[Channel.PUSH])
 
 
-async def remove_device_token(session: AsyncSession, device: Device) -> None:
-    await session.execute(delete(PushToken).where(PushToken.device_id == device.id))
-
-
-async def register_trainer_token(
-    session: AsyncSession, trainer: Account, token: str, platform: Platform
-) -> None:
-    """Add a phone of `trainer`, and take it away from whoever signed in on it before."""
-    values = {
-        "account_id": trainer.id,
-        "auth_subject": trainer.auth_subject,
-        "platform": platform,
-        "registered_at": get_current_time(),
-    }
-    await session.execute(
-        insert(PushToken)
-        .values(token=token, **values)
-        .on_conflict_do_update(
-            index_elements=[PushToken.token],
-            index_where=PushToken.account_id.is_not(None),
-            set_=values,
-        )
-    )
-
-
-async def remove_trainer_token(session: AsyncSession, trainer: Account, token: str) -> None:
-    await session.execute(
-        delete(PushToken).where(PushToken.account_id == trainer.id, PushToken.token == token)
-    )
-
-
 async def delete_invalid_tokens(session: AsyncSession, tokens: Collection[str]) -> None:
     await session.execute(delete(PushToken).where(PushToken.token.in_(tokens)))
 
 
-async def list_recipient_tokens(
+async def list_tokens_by_owner(
     session: AsyncSession, notifications: Collection[Notification]
-) -> Sequence[PushToken]:
-    """Leave out the tokens of disabled accounts and of sign-ins that have ended."""
-    device_tokens = select(PushToken).where(
+) -> defaultdict[str | None, list[PushToken]]:
+    """Key the recipients' tokens by device id or account id. A disabled account has none."""
+    device_tokens = select(PushToken.device_id, PushToken).where(
         PushToken.device_id.in_({row.device_id for row in notifications if row.device_id})
     )
     trainer_tokens = (
-        select(PushToken)
-        .join(Account)
+        select(Account.id, PushToken)
+        .join_from(PushToken, RefreshToken)
+        .join(RefreshToken.account)
         .where(
             Account.id.in_({row.account_id for row in notifications if row.account_id}),
             Account.active,
-            Account.auth_subject == PushToken.auth_subject,
+            Account.auth_subject == RefreshToken.auth_subject,
+            RefreshToken.expires_at > get_current_time(),
         )
     )
-    return [*await session.scalars(device_tokens), *await session.scalars(trainer_tokens)]
+    tokens_by_owner = defaultdict(list)
+    for owner_id, token in await session.execute(device_tokens):
+        tokens_by_owner[owner_id].append(token)
+    for owner_id, token in await session.execute(trainer_tokens):
+        tokens_by_owner[owner_id].append(token)
+    return tokens_by_owner

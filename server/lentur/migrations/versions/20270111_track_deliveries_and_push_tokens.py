@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "notifications"
-down_revision = "0001"
+down_revision = "trainer_access"
 
 
 def upgrade() -> None:
@@ -44,17 +44,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("device_id", sa.Text(), sa.ForeignKey("devices.id"), unique=True),
-        sa.Column("account_id", sa.Text(), sa.ForeignKey("accounts.id"), index=True),
-        sa.Column("auth_subject", sa.Text()),
-        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("(device_id IS NULL) <> (account_id IS NULL)", name="one_owner"),
-    )
-    op.create_index(
-        "uq_push_tokens_trainer_token",
-        "push_tokens",
-        ["token"],
-        unique=True,
-        postgresql_where=sa.text("account_id IS NOT NULL"),
+        sa.Column(
+            "sign_in_id",
+            sa.Text(),
+            sa.ForeignKey("refresh_tokens.id", ondelete="CASCADE"),
+            unique=True,
+        ),
+        sa.CheckConstraint("(device_id IS NULL) <> (sign_in_id IS NULL)", name="one_owner"),
     )
 
 
