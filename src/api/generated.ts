@@ -12,6 +12,7 @@ export const addTagTypes = [
   "media",
   "privacy",
   "auth",
+  "pushTokens",
   "health",
 ] as const;
 const injectedRtkApi = api
@@ -377,6 +378,42 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["auth"],
       }),
+      saveDevicePushToken: build.mutation<
+        SaveDevicePushTokenApiResponse,
+        SaveDevicePushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices/current/push-token`,
+          method: "PUT",
+          body: queryArg.pushTokenRequest,
+        }),
+        invalidatesTags: ["pushTokens"],
+      }),
+      removeDevicePushToken: build.mutation<
+        RemoveDevicePushTokenApiResponse,
+        RemoveDevicePushTokenApiArg
+      >({
+        query: () => ({ url: `/devices/current/push-token`, method: "DELETE" }),
+        invalidatesTags: ["pushTokens"],
+      }),
+      saveTrainerPushToken: build.mutation<
+        SaveTrainerPushTokenApiResponse,
+        SaveTrainerPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trainer/push-token`,
+          method: "PUT",
+          body: queryArg.pushTokenRequest,
+        }),
+        invalidatesTags: ["pushTokens"],
+      }),
+      removeTrainerPushToken: build.mutation<
+        RemoveTrainerPushTokenApiResponse,
+        RemoveTrainerPushTokenApiArg
+      >({
+        query: () => ({ url: `/trainer/push-token`, method: "DELETE" }),
+        invalidatesTags: ["pushTokens"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
@@ -570,6 +607,18 @@ export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = {
   passwordResetRequest: PasswordResetRequest;
 };
+export type SaveDevicePushTokenApiResponse = unknown;
+export type SaveDevicePushTokenApiArg = {
+  pushTokenRequest: PushTokenRequest;
+};
+export type RemoveDevicePushTokenApiResponse = unknown;
+export type RemoveDevicePushTokenApiArg = void;
+export type SaveTrainerPushTokenApiResponse = unknown;
+export type SaveTrainerPushTokenApiArg = {
+  pushTokenRequest: PushTokenRequest;
+};
+export type RemoveTrainerPushTokenApiResponse = unknown;
+export type RemoveTrainerPushTokenApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type ClassType = "group" | "kids" | "private";
@@ -963,6 +1012,10 @@ export type LoginRequest = {
 export type PasswordResetRequest = {
   email: string;
 };
+export type PushTokenRequest = {
+  token: string;
+  platform: Platform;
+};
 export type Health = {
   status: "ok" | "degraded";
 };
@@ -1006,5 +1059,9 @@ export const {
   useRefreshSignInMutation,
   useLogOutMutation,
   useRequestPasswordResetMutation,
+  useSaveDevicePushTokenMutation,
+  useRemoveDevicePushTokenMutation,
+  useSaveTrainerPushTokenMutation,
+  useRemoveTrainerPushTokenMutation,
   useGetHealthQuery,
 } = injectedRtkApi;
