@@ -6,8 +6,8 @@ import {
   getRow,
   getText,
   joinWaitlist,
+  launchAndRegister,
   openTab,
-  waitForRegistration,
 } from '../support/booking'
 
 test('waitlist: a client joins a full class, is offered the freed spots and gets a ticket', async ({
@@ -37,8 +37,7 @@ test('a booking paid with a member card moves to another class and keeps its QR 
 }) => {
   const { studioId } = await server.createClass()
   const target = await server.createClass({ price: 175_000, studioId, title: 'Splits Lab' })
-  await phone.launch()
-  await waitForRegistration(phone)
+  await launchAndRegister(phone)
   const card = await server.createMemberCard({ credits: 2 })
   await phone.restart()
   await bookClass(phone, 'Deep Stretch', 2)

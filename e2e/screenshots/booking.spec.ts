@@ -7,9 +7,9 @@ import {
   getText,
   goBack,
   joinWaitlist,
+  launchAndRegister,
   openClass,
   openTab,
-  waitForRegistration,
 } from '../support/booking'
 import { createClientTimetable } from './createClientTimetable'
 
@@ -17,8 +17,7 @@ describeInEachLanguage(() => {
   test('booking with a card, then changing and cancelling', async ({ phone, server }) => {
     const { page, t } = phone
     const { mat } = await createClientTimetable(server)
-    await phone.launch()
-    await waitForRegistration(phone)
+    await launchAndRegister(phone)
     await server.createMemberCard({ credits: 2, includedServiceIds: [mat.id] })
     await phone.restart()
 

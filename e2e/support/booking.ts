@@ -69,11 +69,11 @@ export async function joinWaitlist(phone: Phone, title: string, partySize = 1) {
   await expect(getButton(phone, phone.t('waitlist:leave.action'))).toBeVisible()
 }
 
-/** Waits until the launched phone is a device on the server, which can then own a card. */
-export async function waitForRegistration({ page }: Phone) {
-  await expect
-    .poll(() =>
-      page.evaluate(() => window.phoneControls.fakes.secureStorage.getItem('deviceToken')),
-    )
-    .not.toBeNull()
+/** Launches a fresh installation, and waits until it is a device that can own a card. */
+export async function launchAndRegister(phone: Phone) {
+  const firstClientCall = phone.page.waitForResponse(
+    (response) => response.url().endsWith('/bookings') && response.ok(),
+  )
+  await phone.launch()
+  await firstClientCall
 }

@@ -37,7 +37,7 @@ export default function useQuote(
   { partySize, services: quantities }: Omit<Selection, 'sessionId'>,
   ticket?: LocalTicket,
 ): Quote {
-  const memberCards: MemberCardResponse[] = useAppSelector(selectMemberCards)
+  const memberCards = useAppSelector(selectMemberCards)
   const offeredServices = useOfferedServices(session, ticket)
   const [isToggleOn, setIsCardUsed] = useState(ticket?.memberCardId !== null)
   const [serverTotals, setServerTotals] = useState<Record<string, number>>({})

@@ -98,10 +98,16 @@ export function buildMemberCard(changes: Partial<MemberCardResponse> = {}): Memb
     expiresAt: '2027-02-11T00:00:00+07:00',
     id: 'flex',
     includedServiceIds: [MAT.id],
+    includedServices: [{ name: MAT.name, onlyAt: [] }],
     name: 'Flex 5',
+    ownerEmail: CONTACT.email,
+    ownerPhone: CONTACT.phone,
+    payBy: null,
     paymentRef: 'payment',
+    price: 650_000,
     productId: 'flex-product',
     status: 'active',
+    validDays: 30,
     ...changes,
   }
 }

@@ -17,9 +17,15 @@ export function resetServer() {
   server.onGet('/studios').reply(200, [CANGGU, KEMANG])
   server.onGet(`/studios/${CANGGU.id}/services`).reply(200, [MAT, TOWEL])
   server.onGet(`/studios/${KEMANG.id}/services`).reply(200, [])
+  server.onGet('/cards').reply(200, [])
   server.onGet('/waitlist').reply(200, [])
   serveBookings([])
+  serveMemberCards([])
   serveSessions([])
+}
+
+export function serveMemberCards(cards) {
+  server.onGet('/member-cards').reply(200, { items: cards, nextCursor: null })
 }
 
 export function serveBookings(bookings) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type MemberCardResponse, useCancelBookingMutation } from '../../api/generated'
+import { useCancelBookingMutation } from '../../api/generated'
 import { getBookingErrorMessage } from '../../global/bookingErrors'
 import { formatDateAndTime } from '../../global/dates'
 import type { LocalTicket } from '../../global/tickets'
@@ -14,7 +14,7 @@ type Props = { onClose: () => void; ticket: LocalTicket; visible: boolean }
 export default function CancelBookingSheet({ onClose, ticket, visible }: Props): ReactElement {
   const { t } = useTranslation('tickets')
   const [cancelBooking, { error, isLoading, reset }] = useCancelBookingMutation()
-  const cards: MemberCardResponse[] = useAppSelector(selectMemberCards)
+  const cards = useAppSelector(selectMemberCards)
   const { creditsUsed, partySize, sessionSnapshot: session, studio } = ticket
 
   const summary = t('cancel.summary', {
