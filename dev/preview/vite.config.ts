@@ -10,6 +10,8 @@ export default defineConfig(({ mode }) => ({
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
+    // By default Vite also reads moment's jsnext:main, a second copy that has no locales.
+    mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
   server: { port: 5173, strictPort: true },
