@@ -2,9 +2,10 @@
 
 import asyncio
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 
 from pydantic import PostgresDsn
+from redis import Redis, RedisError
 from sqlalchemy import NullPool, make_url, text
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -45,9 +46,18 @@ async def drop_database(database_url: PostgresDsn) -> None:
         await connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
 
 
+def delete_redis_keys(redis_url: str, pattern: str) -> None:
+    with Redis.from_url(redis_url) as redis:
+        if keys := redis.keys(pattern):
+            redis.delete(*keys)
+
+
 @contextmanager
 def open_temporary_database(purpose: str) -> Iterator[PostgresDsn]:
-    """Provide a migrated, uniquely named database on the server that DATABASE_URL names."""
+    """Provide a migrated, uniquely named database on the server that DATABASE_URL names.
+
+    Its name also serves as a Redis key prefix: those keys are deleted with it.
+    """
     name = f"lentur_{purpose}_{generate_id()}"
     database_url = replace_database_name(DevSettings().database_url, name)
     asyncio.run(create_database_if_missing(database_url))
@@ -56,12 +66,15 @@ def open_temporary_database(purpose: str) -> Iterator[PostgresDsn]:
         yield database_url
     finally:
         asyncio.run(drop_database(database_url))
+        with suppress(RedisError):
+            delete_redis_keys(str(DevSettings().redis_url), f"{name}:*")
 
 
 async def delete_all_data(runtime: Runtime) -> None:
-    """Empty every table, and reset the rate limits."""
+    """Empty every table, the rate limits and the record of sent pushes and mail."""
     async with runtime.engine.begin() as connection:
         for table in reversed(load_metadata().sorted_tables):
             await connection.execute(table.delete())
-    async for key in runtime.redis.scan_iter(f"{runtime.settings.redis_key_prefix}:limits*", 1000):
-        await runtime.redis.delete(key)
+    settings = runtime.settings
+    for namespace in ("limits", "dev"):
+        delete_redis_keys(str(settings.redis_url), f"{settings.redis_key_prefix}:{namespace}*")
