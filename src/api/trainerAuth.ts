@@ -1,10 +1,67 @@
-import type { AxiosRequestConfig, AxiosResponse } from 'axios'
-import type { RequestContext } from './types'
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios'
+import type { RootState } from '../redux/store'
+import { selectTrainerId, signedOut } from '../redux/trainer/account'
+import { getErrorCode } from './errors'
+import { addBearerToken } from './http'
+import { MissingTokenError, TrainerTokenStore } from './TrainerTokenStore'
+import type { Dependencies, RequestContext } from './types'
+
+const ANONYMOUS_PATHS = ['/auth/login', '/auth/password-reset']
+
+const tokenStores = new WeakMap<AxiosInstance, TrainerTokenStore>()
+
+export function getTrainerTokens({ http, services }: Dependencies): TrainerTokenStore {
+  const tokens = tokenStores.get(http) ?? new TrainerTokenStore(http, services)
+  tokenStores.set(http, tokens)
+  return tokens
+}
+
+/**
+ * Runs `send` with the access token, and once more after a refresh if the token is refused.
+ * Signs the trainer out if the account is disabled or the refresh token is refused too.
+ */
+export async function runAsTrainer<Result>(
+  context: Omit<RequestContext, 'dispatch'> & { dispatch: (action: { type: string }) => unknown },
+  send: (accessToken: string) => Promise<Result>,
+): Promise<Result> {
+  const trainerTokens = getTrainerTokens(context)
+  const getTrainerId = (): string | undefined => selectTrainerId(context.getState() as RootState)
+  const trainerId = getTrainerId()
+
+  // One trainer's request must neither use another's token nor end another's sign-in.
+  function requireSameTrainer(): void {
+    if (trainerId === undefined || getTrainerId() !== trainerId) {
+      throw new MissingTokenError('The trainer who made the request is not signed in')
+    }
+  }
+
+  requireSameTrainer()
+  try {
+    const token = await trainerTokens.getAccessToken()
+    return await send(token).catch(async (error: unknown) => {
+      if (getErrorCode(error) !== 'invalid_token') {
+        throw error
+      }
+      requireSameTrainer()
+      return send(await trainerTokens.replaceAccessToken(token))
+    })
+  } catch (error) {
+    requireSameTrainer()
+    const code = getErrorCode(error)
+    if (code === 'invalid_token' || code === 'account_disabled') {
+      context.dispatch(signedOut(code))
+    }
+    throw error
+  }
+}
 
 /** Sends a request for a path under /auth, /trainer or /checkins. */
 export function sendTrainerRequest(
-  request: AxiosRequestConfig,
-  { http }: RequestContext,
+  request: AxiosRequestConfig & { url: string },
+  context: RequestContext,
 ): Promise<AxiosResponse<unknown>> {
-  return http.request(request)
+  if (ANONYMOUS_PATHS.includes(request.url)) {
+    return context.http.request(request)
+  }
+  return runAsTrainer(context, (token) => context.http.request(addBearerToken(request, token)))
 }

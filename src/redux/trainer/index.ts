@@ -1,17 +1,9 @@
-import { createSlice } from '@reduxjs/toolkit'
-import { persistSlice } from '../persistSlice'
+import { combineReducers } from '@reduxjs/toolkit'
+import account from './account'
+import queue from './queue'
+import roster from './roster'
 
-type TrainerState = { isSignedIn: boolean }
+export { selectIsTrainerSignedIn } from './account'
+export { getTrainerAccessToken } from './signIn'
 
-const initialState: TrainerState = { isSignedIn: false }
-
-const slice = createSlice({
-  name: 'trainer',
-  initialState,
-  reducers: {},
-  selectors: { selectIsTrainerSignedIn: (state) => state.isSignedIn },
-})
-
-export const { selectIsTrainerSignedIn } = slice.selectors
-
-export default persistSlice(slice, { version: 1, whitelist: ['isSignedIn'] })
+export default combineReducers({ account, queue, roster })

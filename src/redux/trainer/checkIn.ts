@@ -1,0 +1,99 @@
+import { v4 as createUuid } from 'uuid'
+import { getErrorCode } from '../../api/errors'
+import { api, type CheckInRequest, type CheckInResponse } from '../../api/generated'
+import { evaluateTicket, isTicketCode, type Ticket } from '../../global/roster'
+import type { AppThunk, RootState } from '../store'
+import { selectTrainerId } from './account'
+import { itemQueued, type QueueItem } from './queue'
+import { selectQueue, selectTicketsByCode } from './selectors'
+
+/** The longest that the door waits for the server. */
+export const SERVER_DEADLINE_MS = 1000
+
+export type ScanOutcome = CheckInResponse & {
+  /** Whether the verdict comes from the cached roster because the server gave none. */
+  isFromCache: boolean
+  /** What the cached roster knew about the code before the scan. */
+  ticket: Ticket | undefined
+}
+
+type Request<Response> = { abort: () => void; unwrap: () => Promise<Response> }
+
+async function awaitWithinDeadline<Response>(request: Request<Response>): Promise<Response> {
+  const timer = setTimeout(request.abort, SERVER_DEADLINE_MS)
+  try {
+    return await request.unwrap()
+  } finally {
+    clearTimeout(timer)
+  }
+}
+
+/** A request must not overtake the queue, whose items it may depend on. */
+function canSendDirectly(state: RootState): boolean {
+  return state.api.config.online && selectQueue(state).length === 0
+}
+
+function isCodeQueued(queue: QueueItem[], code: string): boolean {
+  return queue.some((item) => item.kind === 'checkIn' && item.code === code)
+}
+
+/** Resolves to the server's verdict, or to undefined if it gives none within the deadline. */
+function requestVerdict(
+  checkInRequest: CheckInRequest,
+): AppThunk<Promise<CheckInResponse | undefined>> {
+  return async (dispatch) => {
+    const request = api.endpoints.checkInTicket.initiate({ checkInRequest }, { track: false })
+    try {
+      return await awaitWithinDeadline(dispatch(request))
+    } catch (error) {
+      return getErrorCode(error) === 'class_not_found'
+        ? { booking: null, checkedInAt: null, result: 'wrong_class' }
+        : undefined
+    }
+  }
+}
+
+/** Checks in the ticket with `code`, from the scanner or from its roster row. */
+export function checkIn(sessionId: string, code: string): AppThunk<Promise<ScanOutcome>> {
+  return async (dispatch, getState) => {
+    const trainerId = selectTrainerId(getState())
+    const ticket = selectTicketsByCode(getState()).get(code)
+    if (trainerId === undefined || !isTicketCode(code)) {
+      const result = 'unknown_ticket'
+      return { booking: null, checkedInAt: null, isFromCache: false, result, ticket }
+    }
+
+    const scan = { code, scanId: createUuid(), scannedAt: new Date().toISOString(), sessionId }
+    const verdict = canSendDirectly(getState()) ? await dispatch(requestVerdict(scan)) : undefined
+    if (verdict) {
+      return { ...verdict, isFromCache: false, ticket }
+    }
+
+    const result = evaluateTicket(ticket, scan)
+    const booking = ticket?.booking ?? null
+    // An unknown ticket may be a booking that is newer than the cached roster.
+    const isNewUnknownCode = !ticket && !isCodeQueued(selectQueue(getState()), code)
+    if (result === 'checked_in' || isNewUnknownCode) {
+      const clientName = booking?.name ?? null
+      dispatch(itemQueued({ ...scan, clientName, kind: 'checkIn', trainerId }))
+    }
+    return { booking, checkedInAt: booking?.checkedInAt ?? null, isFromCache: true, result, ticket }
+  }
+}
+
+/** Reverts the check-in that `scanId` made. */
+export function undoCheckIn(scanId: string, clientName: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const trainerId = selectTrainerId(getState())
+    if (canSendDirectly(getState())) {
+      const request = api.endpoints.undoCheckIn.initiate({ scanId }, { track: false })
+      const [attempt] = await Promise.allSettled([awaitWithinDeadline(dispatch(request))])
+      if (attempt.status === 'fulfilled') {
+        return
+      }
+    }
+    if (trainerId !== undefined) {
+      dispatch(itemQueued({ clientName, kind: 'undo', scanId, trainerId }))
+    }
+  }
+}

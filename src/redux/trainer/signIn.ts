@@ -1,0 +1,35 @@
+import { api, type LoginRequest } from '../../api/generated'
+import { getTrainerTokens, runAsTrainer } from '../../api/trainerAuth'
+import type { AppThunk } from '../store'
+import { logoutCompleted, signedIn } from './account'
+
+export function signIn(loginRequest: LoginRequest): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, dependencies) => {
+    // An untracked request leaves neither the password nor the tokens in the store.
+    const request = api.endpoints.logIn.initiate({ loginRequest }, { track: false })
+    const response = await dispatch(request).unwrap()
+    await getTrainerTokens(dependencies).saveTokens(response)
+    dispatch(signedIn(response.trainer))
+  }
+}
+
+/** Tells the server about a sign-out. Resolves to false if that has to be tried again. */
+export function sendPendingLogout(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, dependencies) => {
+    try {
+      await getTrainerTokens(dependencies).revokeTokens()
+    } catch {
+      return false
+    }
+    dispatch(logoutCompleted())
+    return true
+  }
+}
+
+/** For a connection that does not use the base query. Rejects if no token can be had. */
+export function getTrainerAccessToken({ forceRefresh = false } = {}): AppThunk<Promise<string>> {
+  return (dispatch, getState, dependencies) =>
+    runAsTrainer({ ...dependencies, dispatch, getState }, async (token) =>
+      forceRefresh ? getTrainerTokens(dependencies).replaceAccessToken(token) : token,
+    )
+}
