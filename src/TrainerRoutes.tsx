@@ -1,6 +1,10 @@
+import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack'
 import type { ReactElement } from 'react'
-import Header from './components/Header'
-import Screen from './components/Screen'
+import useRosterQuery from './hooks/trainer/useRosterQuery'
+import useStackOptions from './hooks/useStackOptions'
+import ClassRoster from './screens/trainer/ClassRoster'
+import RosterHome from './screens/trainer/RosterHome'
+import Scanner from './screens/trainer/Scanner'
 
 export type TrainerStackParams = {
   RosterHome: undefined
@@ -8,6 +12,21 @@ export type TrainerStackParams = {
   Scanner: { sessionId: string }
 }
 
+export type TrainerScreenProps<Name extends keyof TrainerStackParams> = StackScreenProps<
+  TrainerStackParams,
+  Name
+>
+
+const Stack = createStackNavigator<TrainerStackParams>()
+
 export default function TrainerRoutes(): ReactElement {
-  return <Screen header={<Header leading="logo" />} />
+  const screenOptions = useStackOptions()
+  useRosterQuery()
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen component={RosterHome} name="RosterHome" />
+      <Stack.Screen component={ClassRoster} name="ClassRoster" />
+      <Stack.Screen component={Scanner} name="Scanner" />
+    </Stack.Navigator>
+  )
 }

@@ -1,8 +1,7 @@
 import type { CheckInRequest, CheckInResult, RosterBooking, RosterClass } from '../api/generated'
-import { addDays, getCalendarDate, getEndTime, getTimestamp, MINUTE_MS } from './dates'
+import { getEndTime, getTimestamp, MINUTE_MS } from './dates'
 
 const CHECK_IN_LEAD_MS = 60 * MINUTE_MS
-const ROSTER_HORIZON_DAYS = 7
 const TICKET_CODE = /^[\w-]{21}$/
 
 /** A booking as it will be once the queue has synced. */
@@ -52,13 +51,6 @@ export function countCheckedIn(rosterClass: LocalClass): number {
   return rosterClass.bookings
     .filter((booking) => booking.status === 'checked_in')
     .reduce((count, booking) => count + booking.partySize, 0)
-}
-
-/** Whether the class is today or in the next 7 days. A cached roster can hold earlier ones. */
-export function isWithinHorizon({ startsAt, studio }: LocalClass, now: number): boolean {
-  const today = getCalendarDate(now, studio.timezone)
-  const date = getCalendarDate(startsAt, studio.timezone)
-  return date >= today && date <= addDays(today, ROSTER_HORIZON_DAYS)
 }
 
 /** Checks in the booking of `scan` in the draft `classes`, and returns it if it changed. */

@@ -5,14 +5,15 @@ import { evaluateTicket, isTicketCode, type Ticket } from '../../global/roster'
 import type { AppThunk, RootState } from '../store'
 import { selectTrainerId } from './account'
 import { itemQueued, type QueueItem } from './queue'
-import { selectQueue, selectTicketsByCode } from './selectors'
+import { selectQueue, selectRosterTime, selectTicketsByCode } from './selectors'
 
 /** The longest that the door waits for the server. */
 export const SERVER_DEADLINE_MS = 1000
 
 export type ScanOutcome = CheckInResponse & {
-  /** Whether the verdict comes from the cached roster because the server gave none. */
-  isFromCache: boolean
+  /** The time of the cached roster, if the verdict comes from it because the server gave none. */
+  cacheTime?: string | null
+  scannedAt: number
   /** What the cached roster knew about the code before the scan. */
   ticket: Ticket | undefined
 }
@@ -33,8 +34,10 @@ function canSendDirectly(state: RootState): boolean {
   return state.api.config.online && selectQueue(state).length === 0
 }
 
-function isCodeQueued(queue: QueueItem[], code: string): boolean {
-  return queue.some((item) => item.kind === 'checkIn' && item.code === code)
+function isScanQueued(queue: QueueItem[], { code, sessionId }: CheckInRequest): boolean {
+  return queue.some(
+    (item) => item.kind === 'checkIn' && item.code === code && item.sessionId === sessionId,
+  )
 }
 
 /** Resolves to the server's verdict, or to undefined if it gives none within the deadline. */
@@ -56,28 +59,35 @@ function requestVerdict(
 /** Checks in the ticket with `code`, from the scanner or from its roster row. */
 export function checkIn(sessionId: string, code: string): AppThunk<Promise<ScanOutcome>> {
   return async (dispatch, getState) => {
+    const scannedAt = Date.now()
     const trainerId = selectTrainerId(getState())
+    const cacheTime = selectRosterTime(getState())
     const ticket = selectTicketsByCode(getState()).get(code)
     if (trainerId === undefined || !isTicketCode(code)) {
-      const result = 'unknown_ticket'
-      return { booking: null, checkedInAt: null, isFromCache: false, result, ticket }
+      return { booking: null, checkedInAt: null, result: 'unknown_ticket', scannedAt, ticket }
     }
 
-    const scan = { code, scanId: createUuid(), scannedAt: new Date().toISOString(), sessionId }
+    const scan = {
+      code,
+      scanId: createUuid(),
+      scannedAt: new Date(scannedAt).toISOString(),
+      sessionId,
+    }
     const verdict = canSendDirectly(getState()) ? await dispatch(requestVerdict(scan)) : undefined
     if (verdict) {
-      return { ...verdict, isFromCache: false, ticket }
+      return { ...verdict, scannedAt, ticket }
     }
 
     const result = evaluateTicket(ticket, scan)
     const booking = ticket?.booking ?? null
     // An unknown ticket may be a booking that is newer than the cached roster.
-    const isNewUnknownCode = !ticket && !isCodeQueued(selectQueue(getState()), code)
+    const isNewUnknownCode = !ticket && !isScanQueued(selectQueue(getState()), scan)
     if (result === 'checked_in' || isNewUnknownCode) {
       const clientName = booking?.name ?? null
       dispatch(itemQueued({ ...scan, clientName, kind: 'checkIn', trainerId }))
     }
-    return { booking, checkedInAt: booking?.checkedInAt ?? null, isFromCache: true, result, ticket }
+    const checkedInAt = booking?.checkedInAt ?? null
+    return { booking, cacheTime, checkedInAt, result, scannedAt, ticket }
   }
 }
 
