@@ -4,6 +4,5 @@ module.exports = {
     './scripts/inlineApiUrl.js',
     // The preset does not transform `export * as name`, which zod uses.
     '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
   ],
 }
