@@ -32,6 +32,8 @@ class Runtime:
             if is_pooled
             else create_engine(settings.database_url, poolclass=NullPool)
         )
+        # For a single read, which needs no BEGIN and COMMIT round trips. It shares the pool.
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self.redis: Redis = Redis.from_url(
             str(settings.redis_url),

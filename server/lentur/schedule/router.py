@@ -2,13 +2,14 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
-from lentur.dependencies import DatabaseSession
+from lentur.dependencies import AppRuntime, DatabaseSession
 from lentur.error_responses import declare_errors
 from lentur.schedule import service
+from lentur.schedule.day_listing import list_classes_of_day
 from lentur.schedule.errors import ClassNotFoundError
 from lentur.schedule.schemas import ClassSessionResponse
 from lentur.schemas import CalendarDate, Identifier, StorableText
-from lentur.studios.service import StudioNotFoundError, get_studio
+from lentur.studios.service import StudioNotFoundError
 
 router = APIRouter(tags=["schedule"])
 
@@ -17,14 +18,13 @@ StudioIdQuery = Annotated[Identifier, Query(alias="studioId")]
 
 @router.get("/sessions", responses=declare_errors(StudioNotFoundError))
 async def list_sessions(
-    session: DatabaseSession,
+    runtime: AppRuntime,
     studio_id: StudioIdQuery,
     day: Annotated[CalendarDate, Query(alias="date")],
 ) -> list[ClassSessionResponse]:
     """List the classes of one day in the studio's timezone, cancelled ones included."""
-    studio = await get_studio(session, studio_id)
-    classes = await service.list_classes(session, studio, day, day)
-    return [ClassSessionResponse.model_validate(class_session) for class_session in classes]
+    async with runtime.autocommit_engine.connect() as connection:
+        return await list_classes_of_day(connection, studio_id, day)
 
 
 @router.get("/sessions/next", responses=declare_errors(ClassNotFoundError))
