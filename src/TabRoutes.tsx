@@ -11,6 +11,7 @@ import TabBar from './components/TabBar'
 import type { TabParams } from './global/navigation'
 import { useAppSelector } from './redux/hooks'
 import { selectUnreadCount } from './redux/inbox'
+import { selectOfferCount } from './redux/waitlist'
 import Cards from './screens/cards/Cards'
 import Inbox from './screens/inbox/Inbox'
 import Schedule from './screens/Schedule'
@@ -27,6 +28,7 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
 
 export default function TabRoutes(): ReactElement {
   const { t } = useTranslation()
+  const offerCount = useAppSelector(selectOfferCount)
   const unreadCount = useAppSelector(selectUnreadCount)
   return (
     <Tab.Navigator
@@ -39,7 +41,7 @@ export default function TabRoutes(): ReactElement {
       })}
       tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen component={Schedule} name="Schedule" />
-      <Tab.Screen component={Tickets} name="Tickets" />
+      <Tab.Screen component={Tickets} name="Tickets" options={{ tabBarBadge: offerCount }} />
       <Tab.Screen component={Inbox} name="Inbox" options={{ tabBarBadge: unreadCount }} />
       <Tab.Screen component={Cards} name="Cards" />
     </Tab.Navigator>

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, radius, spacing } from '../global/theme'
 import Icon from './Icon'
 import Text from './Text'
+
+const MIN_REGULAR_HEIGHT = 700
 
 type Props = {
   /** Buttons that say what to do next. */
@@ -15,10 +17,11 @@ type Props = {
 
 /** Fills a scrolling parent: a `Screen` with `scroll`, or a list's `ListEmptyComponent`. */
 export default function EmptyState({ children, icon, message, title }: Props): ReactElement {
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT
   return (
-    <View style={styles.state}>
-      <View style={styles.circle}>
-        <Icon icon={icon} size={44} />
+    <View style={[styles.state, isShort && styles.shortState]}>
+      <View style={[styles.circle, isShort && styles.shortCircle]}>
+        <Icon icon={icon} size={isShort ? 26 : 44} />
       </View>
       <Text align="center" role="heading" variant="heading">
         {title}
@@ -41,6 +44,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 96,
   },
+  shortCircle: { height: 52, width: 52 },
+  shortState: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   state: {
     alignItems: 'center',
     flexGrow: 1,

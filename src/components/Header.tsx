@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { colors, COMPACT_FONT_SCALE, spacing } from '../global/theme'
+import { colors, COMPACT_FONT_SCALE, sizes, spacing } from '../global/theme'
 import IconButton from './IconButton'
 import Logo from './Logo'
 import Text from './Text'
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
   header: { backgroundColor: colors.primary, paddingHorizontal: spacing.gutter },
   title: { flex: 1, marginLeft: spacing.md },
-  titleRow: { alignItems: 'center', flexDirection: 'row', minHeight: 60 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', minHeight: sizes.titleRow },
 })

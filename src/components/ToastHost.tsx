@@ -6,7 +6,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
-import { type ColorName, colors, radius, spacing } from '../global/theme'
+import { colors, radius, sizes, spacing, type Tone, tones } from '../global/theme'
 import type { ToastType } from '../global/toast'
 import Icon from './Icon'
 import Text from './Text'
@@ -15,14 +15,15 @@ import Touchable from './Touchable'
 function renderToast(
   { isVisible, onPress, text1 }: ToastConfigParams<unknown>,
   icon: LucideIcon,
-  color: ColorName,
+  tone: Tone,
 ): ReactElement | null {
   if (!isVisible) {
     return null
   }
+  const { background, foreground } = tones[tone]
   return (
-    <Touchable onPress={onPress} style={styles.toast}>
-      <Icon color={color} icon={icon} size={20} />
+    <Touchable onPress={onPress} style={[styles.toast, { backgroundColor: colors[background] }]}>
+      <Icon color={foreground} icon={icon} size={20} />
       <Text style={styles.message} variant="smallMedium">
         {text1}
       </Text>
@@ -32,13 +33,14 @@ function renderToast(
 
 const config: Record<ToastType, ToastConfig[string]> = {
   error: (params) => renderToast(params, CircleAlert, 'danger'),
-  info: (params) => renderToast(params, Info, 'primary'),
+  info: (params) => renderToast(params, Info, 'neutral'),
   success: (params) => renderToast(params, CircleCheck, 'success'),
 }
 
 export default function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets()
-  return <Toast config={config} topOffset={insets.top + spacing.xs} />
+  // Below the title row, so that the back button stays in reach.
+  return <Toast config={config} topOffset={insets.top + sizes.titleRow} />
 }
 
 const styles = StyleSheet.create({
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
   toast: {
     alignItems: 'center',
     alignSelf: 'stretch',
-    backgroundColor: colors.surface,
     borderRadius: radius.card,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
     flexDirection: 'row',

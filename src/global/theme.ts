@@ -77,6 +77,7 @@ export const sizes = {
   icon: 24,
   iconSmall: 16,
   iconStroke: 1.75,
+  titleRow: 60,
   touchTarget: 44,
 } as const
 

@@ -25,12 +25,13 @@ const slice = createSlice({
       })
   },
   selectors: {
+    selectOfferCount: (state) => state.entries.filter(({ status }) => status === 'offered').length,
     selectWaitlistEntries: (state) => state.entries,
     selectWaitlistEntry: (state, sessionId: string) =>
       state.entries.find((entry) => entry.session.id === sessionId),
   },
 })
 
-export const { selectWaitlistEntries, selectWaitlistEntry } = slice.selectors
+export const { selectOfferCount, selectWaitlistEntries, selectWaitlistEntry } = slice.selectors
 
 export default persistSlice(slice, { version: 1, whitelist: ['entries'] })

@@ -57,5 +57,5 @@ export default function Ticket({ route }: RootScreenProps<'Ticket'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
 })

@@ -41,8 +41,9 @@ export default function ClassOptions({ params, session, studio, title }: Props):
   // A change can use the spots that its booking already holds.
   const spotsLeft = session.spotsLeft + (ticket?.sessionId === sessionId ? ticket.partySize : 0)
   const availability = getAvailability({ ...session, spotsLeft }, now)
-  const isOpen = availability === 'open'
   const shownEntry = ticket ? undefined : waitlistEntry
+  // Held spots are booked from the entry's card, which carries the offer.
+  const isOpen = availability === 'open' && shownEntry?.status !== 'offered'
   const canJoinWaitlist = availability === 'full' && !ticket && !waitlistEntry
 
   const maxPartySize = Math.min(MAX_PARTY_SIZE, isOpen ? spotsLeft : session.capacity)

@@ -46,12 +46,14 @@ export default function DetailsForm({ params, session, studio }: Props): ReactEl
   const form = useBookingForm(params.partySize)
   const quote = useQuote(session, params)
   const returnToClass = useSpotsConflict(session.id)
-  const [hasSubmitted, setHasSubmitted] = useState(false)
+  // A request that was pending before this form opened can be for any class.
+  const [isAwaitingEarlierRequest, setIsAwaitingEarlierRequest] = useState(pending !== null)
   const [error, setError] = useState<string>()
 
   // The answer arrives as an action, because a reconnect also repeats the pending request.
   useActionListener(requestAccepted, (booking) => {
     if (booking.sessionId !== session.id) {
+      setIsAwaitingEarlierRequest(false)
       setError(undefined)
       showToast('success', t('pending.accepted', { title: booking.session.title }))
       return
@@ -66,7 +68,8 @@ export default function DetailsForm({ params, session, studio }: Props): ReactEl
 
   useActionListener(requestRefused, (refusal) => {
     const reason = getBookingErrorMessage(refusal)
-    if (!hasSubmitted) {
+    if (isAwaitingEarlierRequest) {
+      setIsAwaitingEarlierRequest(false)
       setError(t('pending.refused', { reason }))
     } else if (refusal.code === 'class_full') {
       returnToClass(refusal)
@@ -83,7 +86,6 @@ export default function DetailsForm({ params, session, studio }: Props): ReactEl
 
   function submit({ guestNames, ...contact }: BookingForm): void {
     Keyboard.dismiss()
-    setHasSubmitted(true)
     const request = {
       ...quote.order,
       ...contact,
@@ -98,7 +100,7 @@ export default function DetailsForm({ params, session, studio }: Props): ReactEl
     void (pending ? dispatch(retryPendingBooking()) : form.handleSubmit(submit)())
   }
 
-  if (pending && !hasSubmitted) {
+  if (pending && isAwaitingEarlierRequest) {
     return <PendingBookingScreen error={error} pending={pending} />
   }
 

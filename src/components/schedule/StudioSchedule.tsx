@@ -51,11 +51,7 @@ export default function StudioSchedule(props: Props): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (!day) {
-      return query.isError ? (
-        <ErrorState error={query.error} onRetry={retry} />
-      ) : (
-        <Skeleton hasAvatar />
-      )
+      return <ErrorState error={query.error} onRetry={retry} />
     }
     const reason = day.sessions.length === 0 ? 'noClasses' : 'noFreeClasses'
     return (
@@ -84,25 +80,29 @@ export default function StudioSchedule(props: Props): ReactElement {
         today={today}
       />
       <DateStrip onSelect={setChosenDate} selectedDate={date} today={today} />
-      <FlashList
-        {...pullToRefresh}
-        contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
-        data={sessions}
-        // Each day starts at the top.
-        key={`${studioId}/${date}`}
-        keyExtractor={(session) => session.id}
-        ListEmptyComponent={renderPlaceholder()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <SessionRow
-            now={now}
-            onPress={() => onSelectSession(item.id)}
-            session={item}
-            timezone={timezone}
-          />
-        )}
-        testID="schedule-list"
-      />
+      {!day && query.isFetching ? (
+        <Skeleton hasAvatar />
+      ) : (
+        <FlashList
+          {...pullToRefresh}
+          contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+          data={sessions}
+          // Each day starts at the top.
+          key={`${studioId}/${date}`}
+          keyExtractor={(session) => session.id}
+          ListEmptyComponent={renderPlaceholder()}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <SessionRow
+              now={now}
+              onPress={() => onSelectSession(item.id)}
+              session={item}
+              timezone={timezone}
+            />
+          )}
+          testID="schedule-list"
+        />
+      )}
     </>
   )
 }

@@ -73,7 +73,7 @@ export default function TicketCard({ now, ref, ticket }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.primary },
-  bottom: { gap: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.gutter },
+  bottom: { gap: spacing.md, paddingBottom: spacing.md, paddingHorizontal: spacing.gutter },
   card: { backgroundColor: colors.surface, borderRadius: radius.ticket, overflow: 'hidden' },
   dashes: { flex: 1 },
   notch: {
@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     marginHorizontal: -NOTCH_SIZE / 2,
-    marginVertical: spacing.xs,
   },
   top: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
 })

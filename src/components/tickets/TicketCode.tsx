@@ -6,7 +6,7 @@ import { spacing } from '../../global/theme'
 import useKeepAwake from '../../hooks/useKeepAwake'
 import Text from '../Text'
 
-const MAX_SIZE = 280
+const MAX_SIZE = 256
 
 /** Four modules of a ticket code's QR symbol, which is 25 modules wide. */
 const QUIET_ZONE_RATIO = 4 / 25

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useLeaveWaitlistMutation, type WaitlistEntryResponse } from '../../api/generated'
 import { getBookingErrorMessage } from '../../global/bookingErrors'
-import { formatDayAndTime, getTimestamp } from '../../global/dates'
+import { formatDateAndTime, getTimestamp } from '../../global/dates'
 import { colors, radius, spacing } from '../../global/theme'
 import useAppNavigation from '../../hooks/useAppNavigation'
 import useIsOnline from '../../hooks/useIsOnline'
@@ -54,7 +54,7 @@ export default function WaitlistCard({ entry, inset, now }: Props): ReactElement
       </BookingSummary>
       {isHeld && (
         <Text variant="small">
-          {t('heldUntil', { time: formatDayAndTime(offerExpiresAt, studio.timezone, now) })}
+          {t('heldUntil', { time: formatDateAndTime(offerExpiresAt, studio.timezone) })}
         </Text>
       )}
       <View style={styles.actions}>
