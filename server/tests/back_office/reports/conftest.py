@@ -1,0 +1,3 @@
+from tests.reports.conftest import history
+
+__all__ = ["history"]
