@@ -123,7 +123,7 @@ class ClassSession(ClassTemplate, Base):
     def _build_end_expression(cls) -> ColumnElement[datetime]:
         return cls.starts_at + literal(timedelta(minutes=1), Interval).op("*")(cls.duration_min)
 
-    @property
+    @hybrid_property
     def spots_left(self) -> int:
         return self.capacity - self.booked_count - self.held_count
 

@@ -103,7 +103,8 @@ async def export_rows(
     statement = source.with_only_columns(
         *(expression for _, expression in fields), maintain_column_froms=True
     )
-    async with open_workbook(output_file) as workbook, await session.stream(statement) as result:
+    result = await session.stream(statement)
+    async with open_workbook(output_file) as workbook:
         sheet = workbook.add_sheet(sheet_name, [column for column, _ in fields])
         async for rows in result.partitions(BATCH_SIZE):
             await sheet.append_rows(rows)
