@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import AppProviders from './components/AppProviders'
+import useTrainerSync from './hooks/trainer/useTrainerSync'
 import useBookingSync from './hooks/useBookingSync'
 import useCardSync from './hooks/useCardSync'
 import useInboxSync from './hooks/useInboxSync'
@@ -22,6 +23,7 @@ function ServerSync(): null {
   usePendingBookingRecovery()
   usePushNotifications()
   useServerLanguageSync()
+  useTrainerSync()
   return null
 }
 

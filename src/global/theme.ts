@@ -32,6 +32,7 @@ export const fonts = {
   regular: 'Roboto-Regular',
   medium: 'Roboto-Medium',
   bold: 'Roboto-Bold',
+  italic: 'Roboto-Italic',
 } as const
 
 export const typography = {

@@ -1,19 +1,20 @@
-import { createListenerMiddleware, type ListenerMiddleware } from '@reduxjs/toolkit'
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit'
 import { api } from '../api/generated'
 import { clientErased } from './events'
 import type { AppDispatch, RootState } from './store'
 import { fetchNextBookingPage } from './tickets'
 
 /** Creates the middleware that runs effects on actions. Hooks add theirs with `addListener`. */
-export function createListeners(): ListenerMiddleware<RootState, AppDispatch> {
-  const listeners = createListenerMiddleware<RootState, AppDispatch>()
-  listeners.startListening({
+export function createListeners(): Middleware {
+  const listeners = createListenerMiddleware()
+  const startListening = listeners.startListening.withTypes<RootState, AppDispatch>()
+  startListening({
     actionCreator: clientErased,
     effect: (_action, { dispatch }) => {
       dispatch(api.util.resetApiState())
     },
   })
-  listeners.startListening({
+  startListening({
     effect: ({ payload }, { dispatch }) => dispatch(fetchNextBookingPage(payload)),
     matcher: api.endpoints.listBookings.matchFulfilled,
   })

@@ -12,6 +12,7 @@ import { type Persistor, persistStore } from 'redux-persist'
 import { DeviceTokenStore } from '../api/DeviceTokenStore'
 import { enhancedApi } from '../api/enhancedApi'
 import { createHttpClient } from '../api/http'
+import { TrainerTokenStore } from '../api/TrainerTokenStore'
 import type { Dependencies } from '../api/types'
 import type { Services } from '../services'
 import booking from './booking'
@@ -58,6 +59,7 @@ export function createAppStore(services: Services, apiUrl: string): AppStore {
     },
     http,
     services,
+    trainerTokens: new TrainerTokenStore(http, services),
   }
   const store = configureStore({
     middleware: (getDefaultMiddleware) =>

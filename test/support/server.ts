@@ -18,6 +18,7 @@ export function resetServer() {
   server.onGet(`/studios/${CANGGU.id}/services`).reply(200, [MAT, TOWEL])
   server.onGet(`/studios/${KEMANG.id}/services`).reply(200, [])
   server.onGet('/cards').reply(200, [])
+  server.onGet('/threads').reply(200, [])
   server.onGet('/waitlist').reply(200, [])
   serveBookings([])
   serveMemberCards([])

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import i18n from '../../src/global/i18n'
 import { NOW } from './clock'
+import { installFakeWebSocket } from './FakeWebSocket'
 import { resetServer } from './server'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -14,6 +15,7 @@ jest.mock(
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'], now: new Date(NOW) })
   jest.clearAllMocks()
+  installFakeWebSocket()
   resetServer()
   await AsyncStorage.clear()
   await i18n.changeLanguage('en')
