@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import time
 
 from pydantic import TypeAdapter
 from redis.asyncio import Redis
@@ -13,6 +14,14 @@ from lentur.settings import Settings
 logger = logging.getLogger(__name__)
 
 LIVE_EVENTS = TypeAdapter(set[LiveEvent])
+BATCH_INTERVAL_SECONDS = 0.1
+
+
+def merge_effects(batch: list[Effects]) -> Effects:
+    return Effects(
+        live_events={event for effects in batch for event in effects.live_events},
+        job_calls={call for effects in batch for call in effects.job_calls},
+    )
 
 
 class Dispatcher:
@@ -20,20 +29,24 @@ class Dispatcher:
         self.redis = redis
         self.job_queue = JobQueue(settings, redis)
         self.live_channel = f"{settings.redis_key_prefix}:live"
-        self.pending_effects = Effects()
+        self.pending_effects: list[Effects] = []
+        self.next_batch_time = 0.0
         self.lock = asyncio.Lock()
         self.is_redis_down = False
 
     async def dispatch_effects(self, effects: Effects) -> None:
-        """Effects that arrive during a dispatch are merged and sent together after it."""
+        """Send a lone call's effects at once, and those of concurrent calls in spaced batches."""
         if effects == Effects():
             return
-        self.pending_effects.live_events |= effects.live_events
-        self.pending_effects.job_calls |= effects.job_calls
+        self.pending_effects.append(effects)
         async with self.lock:
-            batch, self.pending_effects = self.pending_effects, Effects()
-            if batch != Effects():
-                await self.send_batch(batch)
+            if not self.pending_effects:
+                return
+            await asyncio.sleep(self.next_batch_time - time.monotonic())
+            batch, self.pending_effects = self.pending_effects, []
+            await self.send_batch(merge_effects(batch))
+            if len(batch) > 1 or self.pending_effects:
+                self.next_batch_time = time.monotonic() + BATCH_INTERVAL_SECONDS
 
     async def send_batch(self, batch: Effects) -> None:
         try:

@@ -1,0 +1,15 @@
+import pytest
+
+from tests.live.support import serve_api, subscribe
+
+
+@pytest.fixture
+async def live_server(runtime):
+    async with serve_api(runtime.settings) as (port, server_runtime):
+        await (await subscribe(port)).close()
+        yield port, server_runtime
+
+
+@pytest.fixture
+def port(live_server):
+    return live_server[0]
