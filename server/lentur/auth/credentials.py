@@ -31,4 +31,5 @@ async def verify_credentials(
         account = await find_account(session, kind, email)
     if not await verify_password(password, account.password_hash if account else None):
         return None
+    await limiter.reset_limit(LIMIT_PER_EMAIL_AND_ADDRESS, *email_key, address)
     return account

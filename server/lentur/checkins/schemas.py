@@ -7,7 +7,7 @@ from lentur.bookings.models import BookingStatus
 from lentur.bookings.schemas import ServiceLineResponse
 from lentur.checkins.models import CheckInResult
 from lentur.schedule.schemas import ClassSessionResponse
-from lentur.schemas import MAX_AMOUNT, Amount, ApiModel, Identifier, StorableText
+from lentur.schemas import MAX_AMOUNT, ApiModel, Identifier, StorableText
 from lentur.studios.schemas import StudioResponse
 from lentur.waitlist.models import WaitlistStatus
 
@@ -70,7 +70,7 @@ class RosterResponse(ApiModel):
 
 
 class PaymentRequest(ApiModel):
-    amount: Amount = Field(ge=1)
+    amount: int = Field(strict=True, ge=1, le=MAX_AMOUNT)
     method: Literal["cash", "qris", "transfer", "bank_card"]
     expected_amount_due: int = Field(
         strict=True,
