@@ -5,7 +5,9 @@ from fastapi.staticfiles import StaticFiles
 from starlette.middleware.sessions import SessionMiddleware
 from starlette_wtf import CSRFProtectMiddleware
 
-from lentur.back_office import live, passwords, sign_in
+from lentur.back_office import live, passwords, services, sign_in, studios, today
+from lentur.back_office.accounts import access, admins, trainers
+from lentur.back_office.bookings import changes, classes, details, payments
 from lentur.back_office.card_packages import router as card_packages
 from lentur.back_office.error_pages import install_error_pages
 from lentur.back_office.guards import REQUEST_CHECKS, get_current_admin
@@ -21,12 +23,22 @@ SESSION_COOKIE_NAME = "lentur_admin"
 
 PUBLIC_ROUTERS = (sign_in.router, passwords.router)
 ADMIN_ROUTERS = (
+    today.router,
+    classes.router,
+    details.router,
+    changes.router,
+    payments.router,
     schedule.router,
     inbox.router,
     card_packages.router,
     member_cards.router,
     reports.router,
     privacy.router,
+    studios.router,
+    services.router,
+    trainers.router,
+    admins.router,
+    access.router,
 )
 
 

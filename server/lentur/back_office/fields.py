@@ -6,6 +6,7 @@ from datetime import date
 from enum import StrEnum
 from typing import Any, ClassVar, Protocol, TypedDict, TypeVar, Unpack
 
+from markupsafe import Markup
 from pydantic import TypeAdapter
 from wtforms import Field, SelectChoice, SelectMultipleField, widgets
 from wtforms.form import BaseForm
@@ -25,13 +26,13 @@ class FieldOptions(TypedDict, total=False):
     description: str
     default: object
     render_kw: dict[str, Any]
-    validators: Sequence[Callable[[Any, Any], object]]
+    validators: list[Callable[[Any, Any], object]]
 
 
 class ParsedField(Field):
     """`data` is the result of `parse_text`, or `empty_value` if an optional field is blank."""
 
-    widget = widgets.TextInput()
+    widget: Callable[..., Markup] = widgets.TextInput()
     input_attributes: ClassVar[dict[str, str]] = {}
     empty_value: ClassVar[object] = None
     max_length = contact.MAX_RAW_INPUT_LENGTH

@@ -9,7 +9,7 @@ from typing import Annotated, TypeVar
 from fastapi import Depends, Request, Response
 from fastapi.responses import RedirectResponse
 from sqlalchemy import inspect
-from starlette.datastructures import FormData
+from starlette.datastructures import ImmutableMultiDict
 from wtforms import Form
 
 from lentur.back_office.flash import Tone, set_flash
@@ -17,6 +17,7 @@ from lentur.back_office.guards import CurrentAdmin, read_text_fields
 from lentur.back_office.rendering import render_template
 from lentur.dependencies import DatabaseSession
 from lentur.errors import DomainError
+from lentur.inbox.threads import count_unanswered_threads
 
 FormT = TypeVar("FormT", bound=Form)
 
@@ -48,8 +49,9 @@ class PublicPageContext:
         self, form_class: type[FormT], row: object = None, **defaults: object
     ) -> FormT:
         """Bind the submitted fields, or on a GET the attributes of `row` and `defaults`."""
-        fields = FormData(await read_text_fields(self.request)) if self.is_submission else None
-        return form_class(fields, obj=row, data=defaults)
+        if not self.is_submission:
+            return form_class(obj=row, data=defaults)
+        return form_class(ImmutableMultiDict(await read_text_fields(self.request)), obj=row, data=defaults)
 
     def validate_submission(self, form: Form) -> bool:
         return self.is_submission and form.validate()
@@ -103,6 +105,10 @@ class AdminPageContext(PublicPageContext):
     def __init__(self, request: Request, session: DatabaseSession, admin: CurrentAdmin) -> None:
         super().__init__(request, session)
         self.admin = admin
+
+    async def render(self, template_name: str, /, **context: object) -> Response:
+        context["unanswered_thread_count"] = await count_unanswered_threads(self.session)
+        return await super().render(template_name, **context)
 
 
 async def get_public_page(request: Request, session: DatabaseSession) -> PublicPageContext:

@@ -1,5 +1,6 @@
 """The Jinja environment, and the context that every template gets."""
 
+from datetime import timedelta
 from functools import partial
 from http import HTTPStatus
 from urllib.parse import urlencode
@@ -14,19 +15,20 @@ from lentur.auth.models import Role
 from lentur.back_office.filters import FILTERS
 from lentur.back_office.flash import pop_flash
 from lentur.back_office.navigation import list_navigation_entries
+from lentur.bookings.desk import is_no_show
+from lentur.checkins.desk import is_check_in_open
+from lentur.schedule.service import has_ended, has_started
 
 
-def build_url(path: str, **query: object) -> str:
+def build_url(path: str, /, **query: object) -> str:
     """Append `query` to `path`, without its empty values."""
     query_string = urlencode({name: value for name, value in query.items() if value})
     return f"{path}?{query_string}" if query_string else path
 
 
-def build_current_url(request: Request, **query: object) -> str:
+def build_current_url(request: Request, /, **query: object) -> str:
     """Return the request's address with `query` replaced. None removes a parameter."""
-    parameters = {**request.query_params, **query}
-    query_string = urlencode({name: value for name, value in parameters.items() if value})
-    return f"{request.url.path}?{query_string}".removesuffix("?")
+    return build_url(request.url.path, **{**request.query_params, **query})
 
 
 environment = Environment(
@@ -40,6 +42,11 @@ environment.filters.update(FILTERS)
 environment.globals.update(
     icon=partial(lucide, size=18, stroke_width=1.75, aria_hidden="true", **{"class": "icon"}),
     build_url=build_url,
+    has_started=has_started,
+    has_ended=has_ended,
+    is_no_show=is_no_show,
+    is_check_in_open=is_check_in_open,
+    timedelta=timedelta,
 )
 templates = Jinja2Templates(env=environment)
 

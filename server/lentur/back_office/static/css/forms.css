@@ -119,3 +119,6 @@ input:is([type='checkbox'], [type='radio']) {
   min-width: 0;
   padding-left: 40px;
 }
+
+.field-row.compact { grid-template-columns: repeat(auto-fill, minmax(128px, 1fr)); }
+input.inline { width: auto; }

@@ -25,9 +25,9 @@
 {% endmacro %}
 
 {# Any field, with its label, hint and error. Keyword arguments become attributes of the input. #}
-{% macro field(field) %}
+{% macro field(field, is_optional_shown=true) %}
 {% set attributes = dict(kwargs, **{"aria-describedby": field.id ~ "-notes", "aria-invalid": "true" if field.errors else false}) %}
-{% if field.type == "HiddenField" %}
+{% if field.flags.hidden %}
 {{ field() }}
 {% elif field.type in ("RadioField", "CheckboxListField") %}
 <fieldset class="field" aria-describedby="{{ field.id }}-notes">
@@ -46,7 +46,7 @@
 </div>
 {% else %}
 <div class="field">
-  <div class="field-label">{{ field.label }}{% if field.flags.optional %} <span class="caption">Optional</span>{% endif %}</div>
+  <div class="field-label">{{ field.label }}{% if field.flags.optional and is_optional_shown %} <span class="caption">Optional</span>{% endif %}</div>
   {{ field(**attributes) }}
   {{ field_notes(field) }}
 </div>
