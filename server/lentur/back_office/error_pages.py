@@ -2,18 +2,15 @@
 
 from http import HTTPStatus
 
-from asyncpg import InterfaceError, PostgresError
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import RedirectResponse
-from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette_wtf import CSRFError
 
 from lentur.back_office.guards import SignInRequiredError
 from lentur.back_office.rendering import build_current_url, build_url, render_template
-from lentur.error_responses import is_transient_database_error
+from lentur.error_responses import DATABASE_ERRORS, is_transient_database_error
 from lentur.errors import DomainError
 
 SIGN_IN_PATH = "/admin/sign-in"
@@ -74,12 +71,5 @@ def install_error_pages(app: FastAPI) -> None:
             raise error
         return render_error_page(request, HTTPStatus.SERVICE_UNAVAILABLE)
 
-    for error_class in (
-        DBAPIError,
-        PoolTimeoutError,
-        PostgresError,
-        InterfaceError,
-        ConnectionError,
-        TimeoutError,
-    ):
+    for error_class in DATABASE_ERRORS:
         app.add_exception_handler(error_class, show_database_outage)

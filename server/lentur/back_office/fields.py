@@ -1,7 +1,7 @@
 """Form fields that parse what people type, and show it unchanged after an error."""
 
 import re
-from collections.abc import Callable, Iterable, Mapping, Sequence
+from collections.abc import Callable, Iterable, Mapping
 from datetime import date
 from enum import StrEnum
 from typing import Any, ClassVar, Protocol, TypedDict, TypeVar, Unpack
@@ -19,6 +19,7 @@ from lentur.schemas import MAX_AMOUNT, CalendarDate
 
 EnumT = TypeVar("EnumT", bound=StrEnum)
 
+CHOICE_REQUIRED_TEXT = "Choose one of the options."
 CALENDAR_DATE = TypeAdapter[date](CalendarDate)
 
 
@@ -96,7 +97,7 @@ class LineField(ParsedField):
 
 
 class ParagraphField(LineField):
-    widget = widgets.TextArea()
+    widget: Callable[..., Markup] = widgets.TextArea()
 
     def clean_input(self, text: str) -> str:
         return "\n".join(contact.clean_text(line) for line in text.splitlines()).strip()

@@ -51,7 +51,9 @@ class PublicPageContext:
         """Bind the submitted fields, or on a GET the attributes of `row` and `defaults`."""
         if not self.is_submission:
             return form_class(obj=row, data=defaults)
-        return form_class(ImmutableMultiDict(await read_text_fields(self.request)), obj=row, data=defaults)
+        return form_class(
+            ImmutableMultiDict(await read_text_fields(self.request)), obj=row, data=defaults
+        )
 
     def validate_submission(self, form: Form) -> bool:
         return self.is_submission and form.validate()

@@ -5,7 +5,7 @@ import re
 from fastapi import APIRouter, Response
 from wtforms import Form, RadioField
 
-from lentur.back_office.fields import LineField, PhoneField
+from lentur.back_office.fields import CHOICE_REQUIRED_TEXT, LineField, PhoneField
 from lentur.back_office.guards import OWNER_ONLY
 from lentur.back_office.pages import FORM_METHODS, AdminPage, ErrorText
 from lentur.schemas import Identifier
@@ -30,9 +30,7 @@ ERROR_TEXTS = {
         "timezone",
     ),
 }
-DEACTIVATION_ERROR_TEXTS = {
-    UpcomingClassesError.code: ErrorText("The studio was not deactivated.")
-}
+DEACTIVATION_ERROR_TEXTS = {UpcomingClassesError.code: ErrorText("The studio was not deactivated.")}
 
 router = APIRouter(prefix="/studios", dependencies=OWNER_ONLY)
 
@@ -44,6 +42,7 @@ class StudioForm(Form):
     timezone = RadioField(
         "Timezone",
         choices=TIMEZONE_LABELS,
+        invalid_choice_message=CHOICE_REQUIRED_TEXT,
         description="Classes are entered and shown in this timezone.",
     )
 

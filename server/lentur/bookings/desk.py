@@ -79,6 +79,21 @@ async def list_overpaid_bookings(
     return bookings.all()
 
 
+async def find_submitted_booking(
+    session: AsyncSession, request: DeskBookingRequest, idempotency_key: str
+) -> Booking | None:
+    """Lock the class, which waits for a concurrent submission, and return the booking it made."""
+    await lock_class(session, request.session_id)
+    return await session.scalar(
+        select(Booking).where(
+            Booking.session_id == request.session_id,
+            Booking.idempotency_key == idempotency_key,
+            Booking.request_hash == hash_request(request),
+            Booking.status != BookingStatus.CANCELLED,
+        )
+    )
+
+
 async def submit_desk_booking(
     session: AsyncSession, request: DeskBookingRequest, idempotency_key: str
 ) -> Booking:
@@ -86,17 +101,9 @@ async def submit_desk_booking(
 
     The same key with another request is a new booking: the desk went back and typed the next one.
     """
-    request_hash = hash_request(request)
-    await lock_class(session, request.session_id)
-    booking = await session.scalar(
-        select(Booking).where(
-            Booking.session_id == request.session_id,
-            Booking.idempotency_key == idempotency_key,
-            Booking.request_hash == request_hash,
-        )
-    )
+    booking = await find_submitted_booking(session, request, idempotency_key)
     if booking is None:
         booking = await create_desk_booking(session, request)
         booking.idempotency_key = idempotency_key
-        booking.request_hash = request_hash
+        booking.request_hash = hash_request(request)
     return booking

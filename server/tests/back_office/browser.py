@@ -26,9 +26,9 @@ class Browser(httpx2.AsyncClient):
         data = {"csrf_token": await self.get_csrf_token(), **(fields or {})}
         return await self.post(path, data=data, **options)
 
-    async def sign_in(self, account, password=TEST_PASSWORD):
+    async def sign_in(self, account, password=TEST_PASSWORD, path="/admin/sign-in"):
         self.account = account
-        return await self.submit("/admin/sign-in", {"email": account.email, "password": password})
+        return await self.submit(path, {"email": account.email, "password": password})
 
 
 def strip_tags(markup):
@@ -50,3 +50,8 @@ def get_field_error(response, field_name):
 def get_input_value(response, field_name):
     tag = re.search(rf'<input [^>]*name="{field_name}"[^>]*>', response.text)[0]
     return html.unescape(re.search(r'value="([^"]*)"', tag)[1])
+
+
+def get_location(response):
+    """Return the path of the page that the browser ended on."""
+    return response.url.path

@@ -10,7 +10,7 @@ from lentur.back_office.bookings.forms import (
     build_card_choices,
 )
 from lentur.back_office.pages import FORM_METHODS, AdminPage
-from lentur.bookings.desk import list_class_bookings, submit_desk_booking, summarize_attendance
+from lentur.bookings.desk import find_submitted_booking, list_class_bookings, submit_desk_booking, summarize_attendance
 from lentur.bookings.schemas import DeskBookingRequest
 from lentur.cards.lookup import list_applicable_cards
 from lentur.schedule.models import ClassSession
@@ -70,14 +70,16 @@ async def book_at_desk(page: AdminPage, class_id: Identifier) -> Response:
     services = await list_active_services(page.session, class_session.studio_id)
     form_class = add_extra_fields(DeskBookingForm, {row.id: row for row in services}, {})
     form = await page.load_form(form_class)
-    is_valid = page.validate_submission(form)
-    is_card_choice_pending = is_valid and await offer_cards(page, form, class_session)
-    if is_valid and not is_card_choice_pending:
-        async with page.catch_domain_errors(ERROR_TEXTS, form):
-            booking = await submit_desk_booking(
-                page.session, build_request(form, class_id), form.idempotency_key.data or ""
-            )
-            return page.redirect(f"/admin/bookings/{booking.id}", f"{booking.name} is booked.")
+    is_card_choice_pending = False
+    if page.validate_submission(form):
+        request, idempotency_key = build_request(form, class_id), form.idempotency_key.data or ""
+        # A repeated submission needs no choice, and may have spent the card's last credit.
+        is_repeat = await find_submitted_booking(page.session, request, idempotency_key)
+        is_card_choice_pending = not is_repeat and await offer_cards(page, form, class_session)
+        if not is_card_choice_pending:
+            async with page.catch_domain_errors(ERROR_TEXTS, form):
+                booking = await submit_desk_booking(page.session, request, idempotency_key)
+                return page.redirect(f"/admin/bookings/{booking.id}", f"{booking.name} is booked.")
     return await page.render(
         "bookings/new.html",
         form=form,

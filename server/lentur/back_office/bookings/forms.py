@@ -4,10 +4,11 @@ from collections.abc import Mapping, Sequence
 from typing import Any, TypeVar
 
 from wtforms import Field, Form, HiddenField, IntegerField, RadioField, SelectChoice
-from wtforms.validators import InputRequired, Length, ValidationError
+from wtforms.validators import InputRequired, Optional, Regexp, ValidationError
 from wtforms.widgets import HiddenInput
 
 from lentur.back_office.fields import (
+    CHOICE_REQUIRED_TEXT,
     CountField,
     EmailField,
     NameField,
@@ -30,6 +31,7 @@ from lentur.tokens import generate_id
 
 EXTRA_PREFIX = "extra_"
 NO_CARD = "none"
+IDENTIFIER_PATTERN = r"[0-9a-z-]{1,64}\Z"
 
 
 class OrderForm(Form):
@@ -77,14 +79,16 @@ class DeskBookingForm(OrderForm):
         render_kw={"autocomplete": "off"},
     )
     # The view checks it, since the choices depend on the submitted phone and email.
-    member_card_id = RadioField("Member card", choices=[], validate_choice=False)
-    idempotency_key = HiddenField(validators=[Length(1, 64)], default=generate_id)
+    member_card_id = RadioField(
+        "Member card", [Optional(), Regexp(IDENTIFIER_PATTERN)], choices=[], validate_choice=False
+    )
+    idempotency_key = HiddenField(validators=[Regexp(IDENTIFIER_PATTERN)], default=generate_id)
 
 
 class PaymentForm(Form):
     amount = RupiahField("Amount", minimum=1)
     method = RadioField(
-        "Method", choices=build_enum_choices(STUDIO_PAYMENT_METHOD_LABELS), coerce=PaymentMethod
+        "Method", choices=build_enum_choices(STUDIO_PAYMENT_METHOD_LABELS), coerce=PaymentMethod, invalid_choice_message=CHOICE_REQUIRED_TEXT, invalid_value_message=CHOICE_REQUIRED_TEXT
     )
     expected_amount_due = IntegerField(validators=[InputRequired()], widget=HiddenInput())
 

@@ -16,9 +16,11 @@
   back=("Schedule", build_url("/admin/schedule", studio=class_session.studio_id, week=class_session.local_date)),
   subtitle=class_session.starts_at | datetime(zone) ~ " · " ~ class_session.duration_min ~ " min · " ~ class_session.trainer.name ~ " · " ~ class_session.price | rupiah,
 ) %}
-  {% if is_owner and not has_ended(class_session) and (is_open or class_session.is_suspended) %}
-  {{ ui.link_button("Cancel class", "/admin/schedule/classes/" ~ class_session.id ~ "/cancel", variant="quiet danger") }}
-  {{ ui.link_button("Edit class", "/admin/schedule/classes/" ~ class_session.id ~ "/edit", variant="quiet") }}
+  {% if not has_ended(class_session) and (is_open or class_session.is_suspended) %}
+  {% set schedule_path = "/admin/schedule/classes/" ~ class_session.id %}
+  {{ ui.link_button("Cancel class", schedule_path ~ "/cancel", variant="quiet danger") }}
+  {{ ui.link_button("Substitute", schedule_path ~ "/substitute", variant="quiet") }}
+  {% if is_owner %}{{ ui.link_button("Edit class", schedule_path ~ "/edit", variant="quiet") }}{% endif %}
   {% endif %}
   {% if is_open and class_session.spots_left %}{{ ui.link_button("Book a client", class_path ~ "/book", "plus") }}{% endif %}
 {% endcall %}
@@ -26,7 +28,7 @@
 {% if class_session.cancellation_reason == "closure" %}
 {{ ui.notice("This class is cancelled, because the studio is closed that day.", "warning") }}
 {% elif class_session.cancellation_reason == "trainer_unavailable" %}
-{{ ui.notice("This class cannot be booked until an owner chooses a trainer who is free.", "warning") }}
+{{ ui.notice("This class cannot be booked until it has a trainer who is free.", "warning") }}
 {% elif class_session.status == "cancelled" %}
 {{ ui.notice("This class is cancelled.", "warning") }}
 {% endif %}
