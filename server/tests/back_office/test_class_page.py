@@ -161,7 +161,9 @@ async def test_admin_in_jakarta_books_a_class_in_bali_time(desk, factory, fetch_
     email = rows["booking_confirmed", Channel.EMAIL]
     assert "Tue 12 Jan, 07:00 WITA" in get_page_text(response)
     assert "07:00 WITA" in render_push(push.kind, Language.ENGLISH, push.context).body
-    assert "07:00 WITA" in render_email(email.kind, Language.ENGLISH, email.context, email.email).text
+    assert (
+        "07:00 WITA" in render_email(email.kind, Language.ENGLISH, email.context, email.email).text
+    )
 
 
 async def test_counts_are_people_without_cancelled_bookings(desk, factory, class_session):

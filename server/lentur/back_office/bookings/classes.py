@@ -10,7 +10,12 @@ from lentur.back_office.bookings.forms import (
     build_card_choices,
 )
 from lentur.back_office.pages import FORM_METHODS, AdminPage
-from lentur.bookings.desk import find_submitted_booking, list_class_bookings, submit_desk_booking, summarize_attendance
+from lentur.bookings.desk import (
+    find_submitted_booking,
+    list_class_bookings,
+    submit_desk_booking,
+    summarize_attendance,
+)
 from lentur.bookings.schemas import DeskBookingRequest
 from lentur.cards.lookup import list_applicable_cards
 from lentur.schedule.models import ClassSession

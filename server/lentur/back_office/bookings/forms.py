@@ -88,7 +88,11 @@ class DeskBookingForm(OrderForm):
 class PaymentForm(Form):
     amount = RupiahField("Amount", minimum=1)
     method = RadioField(
-        "Method", choices=build_enum_choices(STUDIO_PAYMENT_METHOD_LABELS), coerce=PaymentMethod, invalid_choice_message=CHOICE_REQUIRED_TEXT, invalid_value_message=CHOICE_REQUIRED_TEXT
+        "Method",
+        choices=build_enum_choices(STUDIO_PAYMENT_METHOD_LABELS),
+        coerce=PaymentMethod,
+        invalid_choice_message=CHOICE_REQUIRED_TEXT,
+        invalid_value_message=CHOICE_REQUIRED_TEXT,
     )
     expected_amount_due = IntegerField(validators=[InputRequired()], widget=HiddenInput())
 
