@@ -36,4 +36,9 @@ export const cardsApi = api.injectEndpoints({
   }),
 })
 
+// Also after an error, since a restore whose response was lost has still moved the records.
+cardsApi.enhanceEndpoints({
+  endpoints: { restoreRecords: { invalidatesTags: ['bookings', 'cards', 'waitlist'] } },
+})
+
 export const { useListAllMemberCardsQuery, useListCreditHistoryInfiniteQuery } = cardsApi

@@ -59,14 +59,13 @@ const slice = createSlice({
   name: 'cards',
   initialState,
   reducers: {
-    /** It supersedes the failed purchases of its product, except those with an unspent receipt. */
+    /** It replaces a declined purchase of its product, or a refused request with its receipt. */
     purchaseStarted(state, { payload }: PayloadAction<TrackedPurchase>) {
-      const isSuperseded = ({ product, request, status }: TrackedPurchase): boolean =>
+      const isReplaced = ({ product, request, status }: TrackedPurchase): boolean =>
         product.id === payload.product.id &&
         (status === 'declined' ||
-          (status === 'refused' &&
-            (!request.receipt || request.receipt === payload.request.receipt)))
-      state.purchases = [payload, ...state.purchases.filter((other) => !isSuperseded(other))]
+          (status === 'refused' && request.receipt === payload.request.receipt))
+      state.purchases = [payload, ...state.purchases.filter((other) => !isReplaced(other))]
     },
     purchaseAnswered(state, action: PayloadAction<{ key: string; response: PurchaseResponse }>) {
       const { key, response } = action.payload

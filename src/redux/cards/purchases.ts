@@ -23,6 +23,12 @@ export function isAwaitingResult({ status }: TrackedPurchase): boolean {
   return status === 'unconfirmed' || status === 'pending'
 }
 
+/** Whether buying the same product again could charge or order twice. */
+export function isUnresolved(purchase: TrackedPurchase): boolean {
+  const hasUnspentReceipt = purchase.status === 'refused' && Boolean(purchase.request.receipt)
+  return isAwaitingResult(purchase) || hasUnspentReceipt
+}
+
 /** Sends the stored request, and returns the server's refusal if there is one. */
 function sendPurchase(purchase: TrackedPurchase): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, _getState, { flushStorage }) => {
