@@ -24,6 +24,10 @@ class OfferedService:
     studio_name: str
 
 
+async def list_products(session: AsyncSession) -> Sequence[CardProduct]:
+    return (await session.scalars(PRODUCTS)).all()
+
+
 async def list_active_products(session: AsyncSession) -> Sequence[CardProduct]:
     return (await session.scalars(PRODUCTS.where(CardProduct.active))).all()
 

@@ -14,26 +14,12 @@ from lentur.cards.desk import DeskTransaction, require_paid, require_unchanged_b
 from lentur.cards.errors import CardChangeRefusedError
 from lentur.cards.models import CardStatus, LedgerEntry, LedgerReason, MemberCard
 from lentur.errors import DomainError
-from lentur.formatting import format_datetime
 from lentur.payments.models import Payment
 from lentur.schedule.models import ClassSession
 
 
 class CardInUseError(DomainError):
     code = "card_in_use"
-
-    def __init__(self, bookings: Sequence[Booking]) -> None:
-        descriptions = "; ".join(describe_booking(booking) for booking in bookings)
-        super().__init__(
-            f"This card pays for upcoming bookings: {descriptions}. "
-            "Cancel them, or remove the card from them, before the refund"
-        )
-
-
-def describe_booking(booking: Booking) -> str:
-    class_session = booking.class_session
-    start = format_datetime(class_session.starts_at, class_session.studio.zone)
-    return f"{class_session.title} on {start} ({booking.name})"
 
 
 async def list_upcoming_card_bookings(session: AsyncSession, card_id: str) -> Sequence[Booking]:
@@ -74,7 +60,8 @@ async def refund_card(
     card = await lock_member_card(session, card_id)
     require_paid(card)
     if bookings := await list_upcoming_card_bookings(session, card.id):
-        raise CardInUseError(bookings)
+        booking_ids = ", ".join(booking.id for booking in bookings)
+        raise CardInUseError(f"Member card {card.id} pays for upcoming bookings {booking_ids}")
     require_unchanged_balance(card, expected_credits_left)
     if not 0 <= amount <= card.price:
         raise CardChangeRefusedError("A refund cannot be more than the price that was paid")

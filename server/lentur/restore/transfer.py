@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Select, or_, select, union, update
+from sqlalchemy import Select, or_, select, union
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,7 +14,7 @@ from lentur.bookings.upcoming import build_upcoming_filter
 from lentur.cards.models import MemberCard
 from lentur.clock import get_current_time
 from lentur.devices.models import Device
-from lentur.notifications.models import DeliveryStatus, Notification
+from lentur.notifications.outbox import readdress_pending_notifications
 from lentur.restore.schemas import RestoreResponse
 from lentur.schedule.models import ClassSession
 from lentur.schedule.service import lock_classes
@@ -97,12 +97,4 @@ async def move_records(
         notify_device(session, record.device_id, topic)
         notify_device(session, device.id, topic)
         record.device_id = device.id
-    await session.execute(
-        update(Notification)
-        .where(
-            Notification.subject_id.in_([record.id for record in records]),
-            Notification.status == DeliveryStatus.PENDING,
-            Notification.account_id.is_(None),
-        )
-        .values(device_id=device.id)
-    )
+    await readdress_pending_notifications(session, [record.id for record in records], device.id)

@@ -1,0 +1,29 @@
+"""The responses and error texts that the member card views share."""
+
+from fastapi import Response
+
+from lentur.back_office.pages import AdminPageContext, ErrorText
+from lentur.cards.credits import CARD_ZONE, get_last_valid_time
+from lentur.cards.errors import CardChangeRefusedError, NotAwaitingPaymentError
+from lentur.refunds.service import CardInUseError
+
+ERROR_TEXTS = {
+    CardChangeRefusedError.code: ErrorText(lambda error: f"{error.message}."),
+    CardInUseError.code: ErrorText("This card pays for upcoming bookings."),
+    NotAwaitingPaymentError.code: ErrorText(
+        "This card is not awaiting a payment at the studio, so nothing was changed."
+    ),
+}
+
+
+async def render_card_page(page: AdminPageContext, name: str, **context: object) -> Response:
+    return await page.render(
+        f"member_cards/{name}.html",
+        card_zone=CARD_ZONE,
+        get_last_valid_time=get_last_valid_time,
+        **context,
+    )
+
+
+def redirect_to_card(page: AdminPageContext, card_id: str, message: str | None = None) -> Response:
+    return page.redirect(f"/admin/member-cards/{card_id}", message)
