@@ -32,12 +32,15 @@ async def test_reminder_states_the_last_day(card, runtime, fetch_all, language, 
     [row] = await fetch_all(select(Notification).filter_by(channel="email"))
 
     assert last_day in render_email(row.kind, language, row.context, row.email).subject
-    assert last_day in render_push(row.kind, language, row.context).body
+    _, push_body = render_push(row.kind, language, row.context)
+    assert last_day in push_body
 
 
 @pytest.mark.parametrize("language", Language)
 def test_decline_names_the_card(language):
-    assert "Flex 5" in render_push("card_payment_declined", language, {"card_name": "Flex 5"}).body
+    _, body = render_push("card_payment_declined", language, {"card_name": "Flex 5"})
+
+    assert "Flex 5" in body
 
 
 @pytest.mark.usefixtures("store")
