@@ -6,8 +6,8 @@ Only the worker sends pushes and mail, so API processes do not load those librar
 from collections.abc import Collection
 from dataclasses import replace
 
-from lentur.notifications.firebase_sender import create_push_sender
-from lentur.notifications.smtp_sender import create_mail_sender
+from lentur.delivery.firebase_sender import create_push_sender
+from lentur.delivery.smtp_sender import create_mail_sender
 from lentur.production import create_production_adapters
 from lentur.settings import Settings
 from lentur.worker import run_worker

@@ -7,7 +7,6 @@ from contextlib import suppress
 from functools import cached_property
 
 from celery import Celery
-from celery.worker.consumer import consumer
 from redis import RedisError
 
 from lentur.adapters import Adapters
@@ -48,7 +47,8 @@ def register_job(celery: Celery, runner: JobRunner, job: Job) -> None:
 
 def is_first_connection_attempt(record: logging.LogRecord) -> bool:
     """A log filter: Celery reports every retry of a broker outage, and one report is enough."""
-    return record.msg != consumer.CONNECTION_ERROR or "(1/" in record.getMessage()
+    message = record.getMessage()
+    return "Trying again" not in message or "(1/" in message
 
 
 def run_worker(
@@ -71,7 +71,7 @@ def run_worker(
     runner = JobRunner(settings, adapters)
     for job in ALL_JOBS:
         register_job(celery, runner, job)
-    logging.getLogger(consumer.__name__).addFilter(is_first_connection_attempt)
+    logging.getLogger("celery.worker.consumer.consumer").addFilter(is_first_connection_attempt)
     celery.worker_main(
         [
             "--quiet",

@@ -5,7 +5,6 @@ from typing import Any
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from lentur.auth.models import Account, RefreshToken
 from lentur.clock import get_current_time
 from lentur.database import Base, CreationTime, PrimaryKey
 from lentur.devices.models import Device, Platform
@@ -48,7 +47,7 @@ class Notification(Base):
     # The name of the template.
     kind: Mapped[str]
     device_id: Mapped[str | None] = mapped_column(ForeignKey(Device.id), index=True)
-    account_id: Mapped[str | None] = mapped_column(ForeignKey(Account.id))
+    account_id: Mapped[str | None] = mapped_column(ForeignKey("accounts.id"))
     email: Mapped[str | None]
     # The id of the booking, card, waitlist entry or thread that the notification is about.
     subject_id: Mapped[str] = mapped_column(index=True)
@@ -81,5 +80,5 @@ class PushToken(Base):
     device_id: Mapped[str | None] = mapped_column(ForeignKey(Device.id), unique=True)
     # A trainer's token ends with the sign-in that registered it.
     sign_in_id: Mapped[str | None] = mapped_column(
-        ForeignKey(RefreshToken.id, ondelete="CASCADE"), unique=True
+        ForeignKey("refresh_tokens.id", ondelete="CASCADE"), unique=True
     )

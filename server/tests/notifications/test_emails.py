@@ -4,11 +4,11 @@ from aiosmtpd.smtp import AuthResult
 from icalendar import Calendar
 
 from lentur.adapters import Adapters, MailMessage
+from lentur.delivery.errors import DeliveryError
+from lentur.delivery.service import deliver_emails
+from lentur.delivery.smtp_sender import create_mail_sender
 from lentur.notifications.attachments import create_qr_attachment
-from lentur.notifications.delivery import deliver_emails
-from lentur.notifications.errors import DeliveryError
 from lentur.notifications.models import Channel, FailureReason
-from lentur.notifications.smtp_sender import create_mail_sender
 from tests.notifications.processes import find_free_port
 from tests.notifications.support import SmtpHandler, select_notifications
 

@@ -6,23 +6,23 @@ from sqlalchemy import select
 
 from lentur.adapters import Adapters
 from lentur.clock import get_current_time
-from lentur.notifications.claims import (
+from lentur.delivery.claims import (
     LEASE_DURATION,
     MAX_ATTEMPT_COUNT,
     claim_due_notifications,
 )
-from lentur.notifications.delivery import deliver_emails, deliver_pushes
-from lentur.notifications.errors import DeliveryError
-from lentur.notifications.failures import (
+from lentur.delivery.errors import DeliveryError
+from lentur.delivery.failures import (
     count_failed_deliveries,
     count_overdue_deliveries,
     dismiss_failed_deliveries,
     list_failed_deliveries,
     retry_failed_deliveries,
 )
+from lentur.delivery.service import deliver_emails, deliver_pushes
+from lentur.delivery.tasks import RETENTION_PERIOD, prune_notifications
 from lentur.notifications.models import Channel, DeliveryStatus, FailureReason, Notification
 from lentur.notifications.outbox import Recipient, queue_notification
-from lentur.notifications.tasks import RETENTION_PERIOD, prune_notifications
 from tests.auth.support import create_trainer_headers
 from tests.booking_requests import post_cancellation
 from tests.notifications.support import (

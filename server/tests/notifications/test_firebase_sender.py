@@ -10,8 +10,8 @@ from google.auth.exceptions import RefreshError, TransportError
 
 from dev.settings import DevSettings
 from lentur.adapters import PushMessage
-from lentur.notifications.errors import DeliveryError, InvalidPushTokenError
-from lentur.notifications.firebase_sender import FirebaseSender, create_push_sender
+from lentur.delivery.errors import DeliveryError, InvalidPushTokenError
+from lentur.delivery.firebase_sender import FirebaseSender, create_push_sender
 from lentur.notifications.models import FailureReason
 from tests.conftest import START_TIME
 

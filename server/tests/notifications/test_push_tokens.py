@@ -3,8 +3,8 @@ from sqlalchemy import select
 
 from lentur.auth.models import Account
 from lentur.auth.sign_ins import create_access_token, create_sign_in
-from lentur.notifications.delivery import deliver_pushes
-from lentur.notifications.errors import InvalidPushTokenError
+from lentur.delivery.errors import InvalidPushTokenError
+from lentur.delivery.service import deliver_pushes
 from lentur.notifications.models import PushToken
 from tests.auth.support import build_bearer_headers, create_trainer_headers
 from tests.notifications.support import (

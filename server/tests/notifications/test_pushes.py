@@ -8,10 +8,10 @@ from dev.factory import CONTACT
 from lentur.auth.models import Account
 from lentur.bookings.creation import create_client_booking
 from lentur.bookings.schemas import BookingRequest
-from lentur.notifications.delivery import deliver_emails, deliver_pushes
+from lentur.delivery.sending import PUSH_TOKEN_WAIT
+from lentur.delivery.service import deliver_emails, deliver_pushes
 from lentur.notifications.models import Channel, DeliveryStatus, Notification
 from lentur.notifications.outbox import readdress_pending_notifications
-from lentur.notifications.sending import PUSH_TOKEN_WAIT
 from lentur.schemas import Language
 from tests.booking_requests import post_cancellation
 from tests.notifications.support import (

@@ -7,16 +7,16 @@ from collections.abc import Awaitable, Callable
 
 from sqlalchemy import func, select
 
-from lentur.notifications.claims import (
+from lentur.delivery.claims import (
     MAX_ATTEMPT_COUNT,
     Claim,
     claim_due_notifications,
     save_outcomes,
 )
-from lentur.notifications.errors import DeliveryError
+from lentur.delivery.errors import DeliveryError
+from lentur.delivery.push_tokens import delete_invalid_tokens
+from lentur.delivery.sending import send_email, send_push
 from lentur.notifications.models import Channel, DeliveryStatus, FailureReason
-from lentur.notifications.push_tokens import delete_invalid_tokens
-from lentur.notifications.sending import send_email, send_push
 from lentur.runtime import Runtime
 
 logger = logging.getLogger(__name__)

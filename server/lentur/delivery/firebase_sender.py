@@ -9,7 +9,7 @@ from google.auth.exceptions import RefreshError, TransportError
 
 from lentur.adapters import PushMessage
 from lentur.clock import get_current_time
-from lentur.notifications.errors import DeliveryError, InvalidPushTokenError
+from lentur.delivery.errors import DeliveryError, InvalidPushTokenError
 from lentur.notifications.models import FailureReason
 from lentur.settings import Settings
 

@@ -12,8 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.auth.models import Account
 from lentur.clock import get_current_time
+from lentur.delivery.errors import DeliveryError
+from lentur.delivery.push_tokens import list_tokens_by_owner
 from lentur.devices.models import Device
-from lentur.notifications.errors import DeliveryError
 from lentur.notifications.models import (
     Channel,
     DeliveryStatus,
@@ -21,7 +22,6 @@ from lentur.notifications.models import (
     Notification,
     PushToken,
 )
-from lentur.notifications.push_tokens import list_tokens_by_owner
 from lentur.schemas import Language
 
 LEASE_DURATION = timedelta(seconds=60)

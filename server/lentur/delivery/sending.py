@@ -5,9 +5,9 @@ from datetime import timedelta
 
 from lentur.adapters import PushMessage
 from lentur.clock import get_current_time
+from lentur.delivery.claims import Claim
+from lentur.delivery.errors import DeliveryError, InvalidPushTokenError
 from lentur.errors import RateLimitedError
-from lentur.notifications.claims import Claim
-from lentur.notifications.errors import DeliveryError, InvalidPushTokenError
 from lentur.notifications.models import DeliveryStatus, FailureReason
 from lentur.notifications.rendering import build_push_data, render_email, render_push
 from lentur.runtime import Runtime

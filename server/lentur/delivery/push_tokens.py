@@ -11,6 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from lentur.after_commit import enqueue_after_commit
 from lentur.auth.models import Account, RefreshToken
 from lentur.clock import get_current_time
+from lentur.delivery.schemas import PushTokenRequest
 from lentur.notifications.models import (
     Channel,
     DeliveryStatus,
@@ -19,7 +20,6 @@ from lentur.notifications.models import (
     PushToken,
 )
 from lentur.notifications.outbox import DELIVERY_JOB_NAMES
-from lentur.notifications.schemas import PushTokenRequest
 
 # `PushToken.device_id` or `PushToken.sign_in_id`.
 OwnerColumn = InstrumentedAttribute[str | None]

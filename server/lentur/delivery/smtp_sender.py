@@ -19,7 +19,7 @@ from fastapi_mail.errors import ConnectionErrors
 from starlette.datastructures import Headers, UploadFile
 
 from lentur.adapters import MailAttachment, MailMessage
-from lentur.notifications.errors import DeliveryError
+from lentur.delivery.errors import DeliveryError
 from lentur.notifications.models import FailureReason
 from lentur.settings import Settings
 
