@@ -160,7 +160,7 @@ async def test_admin_in_jakarta_books_a_class_in_bali_time(desk, factory, fetch_
     push = rows["trainer_new_booking", Channel.PUSH]
     email = rows["booking_confirmed", Channel.EMAIL]
     assert "Tue 12 Jan, 07:00 WITA" in get_page_text(response)
-    assert "07:00 WITA" in render_push(push.kind, Language.ENGLISH, push.context).body
+    assert "07:00 WITA" in " ".join(render_push(push.kind, Language.ENGLISH, push.context))
     assert (
         "07:00 WITA" in render_email(email.kind, Language.ENGLISH, email.context, email.email).text
     )

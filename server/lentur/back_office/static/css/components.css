@@ -231,8 +231,21 @@
   }
 }
 
-.facts strong, .facts .total dt { color: var(--primary); }
-.facts .total :is(dt, dd) { font: 700 1.125rem/1.4 var(--font-heading); }
+.facts strong,
+.facts .total dt {
+  color: var(--primary);
+}
+.facts .total :is(dt, dd) {
+  font: 700 1.125rem/1.4 var(--font-heading);
+}
 
-.button-list, .button-list form { display: grid; gap: 8px; }
-.effects { display: grid; gap: 6px; padding-left: 20px; }
+.button-list,
+.button-list form {
+  display: grid;
+  gap: 8px;
+}
+.effects {
+  display: grid;
+  gap: 6px;
+  padding-left: 20px;
+}

@@ -120,5 +120,9 @@ input:is([type='checkbox'], [type='radio']) {
   padding-left: 40px;
 }
 
-.field-row.compact { grid-template-columns: repeat(auto-fill, minmax(128px, 1fr)); }
-input.inline { width: auto; }
+.field-row.compact {
+  grid-template-columns: repeat(auto-fill, minmax(128px, 1fr));
+}
+input.inline {
+  width: auto;
+}

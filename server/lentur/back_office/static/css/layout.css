@@ -229,7 +229,9 @@
   .columns {
     grid-template-columns: minmax(0, 1fr) 340px;
   }
-  .columns.form-columns { grid-template-columns: minmax(0, 640px) 300px; }
+  .columns.form-columns {
+    grid-template-columns: minmax(0, 640px) 300px;
+  }
   .columns.equal {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }

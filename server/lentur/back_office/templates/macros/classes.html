@@ -6,7 +6,9 @@
 {%- endmacro %}
 
 {% macro status_tag(class_session) %}
-{% if class_session.status == "cancelled" %}{{ ui.tag("Cancelled", "danger") }}
+{% if class_session.cancellation_reason == "closure" %}{{ ui.tag("Studio closed") }}
+{% elif class_session.cancellation_reason == "trainer_unavailable" %}{{ ui.tag("Needs a trainer", "warning") }}
+{% elif class_session.status == "cancelled" %}{{ ui.tag("Cancelled", "danger") }}
 {% elif has_ended(class_session) %}{{ ui.tag("Finished") }}
 {% elif has_started(class_session) %}{{ ui.tag("In progress", "success") }}
 {% elif class_session.spots_left == 0 %}{{ ui.tag("Full", "accent") }}

@@ -36,8 +36,8 @@
 
 {% if classes_without_trainer %}
 {% set first_class = classes_without_trainer[0] %}
-{% call task("user-x", classes_without_trainer | length | count_of("class needs", "classes need") ~ " another trainer", "The first is " ~ first_class.title ~ ".") %}
-  {{ ui.link_button("Open class", "/admin/classes/" ~ first_class.id, variant="secondary small") }}
+{% call task("user-x", classes_without_trainer | length | count_of("class needs", "classes need") ~ " another trainer", "The first is " ~ first_class.title ~ ", " ~ classes.describe(first_class) ~ ".") %}
+  {{ ui.link_button("Choose a trainer", "/admin/schedule/classes/" ~ first_class.id ~ "/substitute", variant="secondary small") }}
 {% endcall %}
 {% endif %}
 
