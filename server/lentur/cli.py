@@ -10,6 +10,7 @@ import typer
 import uvicorn
 from pydantic import ValidationError
 
+from lentur.back_office.commands import create_admin
 from lentur.job_queue import ALL_QUEUES
 from lentur.settings import DatabaseSettings, Settings, describe_invalid_settings
 
@@ -22,6 +23,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.command("create-admin")(create_admin)
 
 
 @app.command("migrate")

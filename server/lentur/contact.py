@@ -73,13 +73,6 @@ def normalize_phone(text: str) -> str:
     return phone
 
 
-def format_phone(phone: str) -> str:
-    """Format an E.164 `phone` for reading, such as +62 812-3456-7890."""
-    return phonenumbers.format_number(
-        phonenumbers.parse(phone), phonenumbers.PhoneNumberFormat.INTERNATIONAL
-    )
-
-
 def normalize_email(text: str) -> str:
     try:
         email = validate_email(clean_text(text), check_deliverability=False, allow_smtputf8=False)

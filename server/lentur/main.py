@@ -17,11 +17,11 @@ from lentur.body_limit import BodyLimitResponseMiddleware
 from lentur.bookings import router as bookings
 from lentur.cards import router as cards
 from lentur.checkins import router as checkins
+from lentur.delivery import router as delivery
 from lentur.devices import router as devices
 from lentur.error_responses import COMMON_ERRORS, install_error_handlers
 from lentur.inbox import router as inbox
 from lentur.live import router as live
-from lentur.notifications import router as notifications
 from lentur.privacy import router as privacy
 from lentur.restore import router as restore
 from lentur.runtime import Runtime
@@ -45,7 +45,7 @@ ROUTERS = (
     inbox.router,
     privacy.router,
     auth.router,
-    notifications.router,
+    delivery.router,
     live.router,
     health.router,
 )

@@ -36,6 +36,11 @@ async def get_time() -> datetime:
     return get_current_time()
 
 
+@router.get("/database-url")
+async def get_database_url(runtime: AppRuntime) -> str:
+    return str(runtime.settings.database_url)
+
+
 @router.post("/sample-data")
 async def create_sample_data(session: DatabaseSession) -> None:
     await seed_database(session, past_days=7, future_days=8)

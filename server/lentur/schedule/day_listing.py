@@ -21,9 +21,7 @@ TIMEZONE = select(Studio.timezone).where(IS_STUDIO).scalar_subquery()
 CLASSES_OF_DAY = (
     select(
         *ClassSession.__table__.columns,
-        (ClassSession.capacity - ClassSession.booked_count - ClassSession.held_count).label(
-            "spots_left"
-        ),
+        ClassSession.spots_left.label("spots_left"),
         Account.name.label("trainer_name"),
     )
     .join(Account, Account.id == ClassSession.trainer_id)

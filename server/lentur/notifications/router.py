@@ -1,3 +1,0 @@
-from lentur.delivery.router import router
-
-__all__ = ["router"]

@@ -1,3 +1,0 @@
-from lentur.delivery.tasks import JOBS
-
-__all__ = ["JOBS"]
