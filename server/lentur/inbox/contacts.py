@@ -4,6 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 
 from sqlalchemy import select, union_all
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.bookings.models import Booking
@@ -45,7 +46,7 @@ async def find_device_contacts(
     rows = await session.execute(
         select(columns.device_id, columns.name, columns.phone, columns.email)
         .where(columns.device_id.in_(device_ids), columns.phone.is_not(None))
-        .distinct(columns.device_id)
+        .ext(distinct_on(columns.device_id))
         .order_by(columns.device_id, columns.created_at.desc())
     )
     return {device_id: DeviceContact(*details) for device_id, *details in rows}

@@ -9,7 +9,7 @@ from lentur.inbox.models import Message, MessageKind, TranscriptFailure, Transcr
 from lentur.inbox.threads import get_thread, publish_thread_change
 from lentur.schemas import Language
 
-TRANSCRIPTION_JOB_NAME = "transcribe_message"
+TRANSCRIPTION_JOB_NAME = "media.transcribe_message"
 
 
 def request_transcript(session: AsyncSession, message: Message, language: Language) -> None:

@@ -18,7 +18,7 @@ from lentur.inbox.transcripts import request_transcript
 from lentur.schemas import Language
 from lentur.settings import Settings
 
-CONVERSION_JOB_NAME = "convert_upload"
+CONVERSION_JOB_NAME = "media.convert_upload"
 CHUNK_BYTES = 1024 * 1024
 MAX_FILE_NAME_LENGTH = 120
 

@@ -1,0 +1,8 @@
+import { listenForChanges } from './inbox-live.js'
+import { refreshPage } from './inbox-page.js'
+
+listenForChanges(refreshPage)
+
+if (document.getElementById('history')) {
+  await import('./inbox-chat.js')
+}

@@ -1,0 +1,3 @@
+from tests.inbox.conftest import chats, thread
+
+__all__ = ["chats", "thread"]
