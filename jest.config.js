@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 ]
 
 module.exports = {
+  fakeTimers: { enableGlobally: true },
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

@@ -7,7 +7,7 @@ import App from '../../src/App'
 import AppProviders from '../../src/components/AppProviders'
 import { navigationRef } from '../../src/global/navigation'
 import { createAppStore } from '../../src/redux/store'
-import { advanceTime } from './clock'
+import { advanceTime, discardTimers } from './clock'
 import { API_URL } from './server'
 
 /** Long enough for redux-persist's writes, RTK's batched updates and a screen transition. */
@@ -42,7 +42,7 @@ export async function renderApp({ actions = [], services = createFakeServices() 
 export async function restartApp(services) {
   await waitForIdle()
   screen.unmount()
-  jest.clearAllTimers()
+  discardTimers()
   await renderApp({ services })
 }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import i18n from '../../src/global/i18n'
-import { NOW } from './clock'
+import { discardTimers, NOW } from './clock'
 import { installFakeWebSocket } from './FakeWebSocket'
 import { resetServer } from './server'
 
@@ -13,14 +13,11 @@ jest.mock(
 )
 
 beforeEach(async () => {
+  discardTimers()
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'], now: new Date(NOW) })
   jest.clearAllMocks()
   installFakeWebSocket()
   resetServer()
   await AsyncStorage.clear()
   await i18n.changeLanguage('en')
-})
-
-afterEach(() => {
-  jest.clearAllTimers()
 })
