@@ -1,30 +1,23 @@
-import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios'
+import type { Dispatch } from '@reduxjs/toolkit'
+import type { AxiosRequestConfig, AxiosResponse } from 'axios'
 import type { RootState } from '../redux/store'
 import { selectTrainerId, signedOut } from '../redux/trainer/account'
 import { getErrorCode } from './errors'
 import { addBearerToken } from './http'
-import { MissingTokenError, TrainerTokenStore } from './TrainerTokenStore'
-import type { Dependencies, RequestContext } from './types'
+import { MissingTokenError } from './TrainerTokenStore'
+import type { RequestContext } from './types'
 
 const ANONYMOUS_PATHS = ['/auth/login', '/auth/password-reset']
-
-const tokenStores = new WeakMap<AxiosInstance, TrainerTokenStore>()
-
-export function getTrainerTokens({ http, services }: Dependencies): TrainerTokenStore {
-  const tokens = tokenStores.get(http) ?? new TrainerTokenStore(http, services)
-  tokenStores.set(http, tokens)
-  return tokens
-}
 
 /**
  * Runs `send` with the access token, and once more after a refresh if the token is refused.
  * Signs the trainer out if the account is disabled or the refresh token is refused too.
  */
 export async function runAsTrainer<Result>(
-  context: Omit<RequestContext, 'dispatch'> & { dispatch: (action: { type: string }) => unknown },
+  context: Pick<RequestContext, 'getState' | 'trainerTokens'> & { dispatch: Dispatch },
   send: (accessToken: string) => Promise<Result>,
 ): Promise<Result> {
-  const trainerTokens = getTrainerTokens(context)
+  const { trainerTokens } = context
   const getTrainerId = (): string | undefined => selectTrainerId(context.getState() as RootState)
   const trainerId = getTrainerId()
 

@@ -1,23 +1,23 @@
 import { api, type LoginRequest } from '../../api/generated'
-import { getTrainerTokens, runAsTrainer } from '../../api/trainerAuth'
+import { runAsTrainer } from '../../api/trainerAuth'
 import type { AppThunk } from '../store'
 import { logoutCompleted, signedIn } from './account'
 
 export function signIn(loginRequest: LoginRequest): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, dependencies) => {
+  return async (dispatch, _getState, { trainerTokens }) => {
     // An untracked request leaves neither the password nor the tokens in the store.
     const request = api.endpoints.logIn.initiate({ loginRequest }, { track: false })
     const response = await dispatch(request).unwrap()
-    await getTrainerTokens(dependencies).saveTokens(response)
+    await trainerTokens.saveTokens(response)
     dispatch(signedIn(response.trainer))
   }
 }
 
 /** Tells the server about a sign-out. Resolves to false if that has to be tried again. */
 export function sendPendingLogout(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, dependencies) => {
+  return async (dispatch, _getState, { trainerTokens }) => {
     try {
-      await getTrainerTokens(dependencies).revokeTokens()
+      await trainerTokens.revokeTokens()
     } catch {
       return false
     }
@@ -28,8 +28,8 @@ export function sendPendingLogout(): AppThunk<Promise<boolean>> {
 
 /** For a connection that does not use the base query. Rejects if no token can be had. */
 export function getTrainerAccessToken({ forceRefresh = false } = {}): AppThunk<Promise<string>> {
-  return (dispatch, getState, dependencies) =>
-    runAsTrainer({ ...dependencies, dispatch, getState }, async (token) =>
-      forceRefresh ? getTrainerTokens(dependencies).replaceAccessToken(token) : token,
+  return (dispatch, getState, { trainerTokens }) =>
+    runAsTrainer({ dispatch, getState, trainerTokens }, async (token) =>
+      forceRefresh ? trainerTokens.replaceAccessToken(token) : token,
     )
 }
