@@ -75,7 +75,10 @@ async def find_overlapping_class(
     session: AsyncSession, classes: Collection[ClassSession]
 ) -> ClassSession | None:
     """Return the earliest scheduled class, in any studio, that shares a trainer and a moment."""
+    if not classes:
+        return None
     await session.flush()
+    earliest_start = min(class_session.starts_at for class_session in classes)
     return await session.scalar(
         CLASSES.join(CheckedClass, CheckedClass.trainer_id == ClassSession.trainer_id)
         .where(
@@ -84,8 +87,8 @@ async def find_overlapping_class(
             ClassSession.status == ClassStatus.SCHEDULED,
             ClassSession.starts_at < CheckedClass.ends_at,
             ClassSession.ends_at > CheckedClass.starts_at,
-            # Implied by the previous condition; it bounds the index scan.
-            ClassSession.starts_at > CheckedClass.starts_at - timedelta(minutes=MAX_DURATION_MIN),
+            # Implied by the previous condition; it keeps the index scan off the trainer's history.
+            ClassSession.starts_at > earliest_start - timedelta(minutes=MAX_DURATION_MIN),
         )
         .order_by(ClassSession.starts_at)
         .limit(1)

@@ -106,6 +106,10 @@
 .class-card .meter {
   margin-top: 4px;
 }
+.class-card:not(:has(.meter)) {
+  padding-bottom: 22px;
+}
+
 .class-card.cancelled {
   background: none;
   color: var(--text-secondary);
@@ -202,6 +206,19 @@
 .class-form:not(:has([name='is_weekly']:checked)) .weekly-fields:not(:has(.field-error)) {
   display: none;
 }
+.weekly-fields .options {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(40px, 1fr));
+  gap: 4px;
+}
+
+.weekly-fields .option {
+  flex-direction: column;
+  gap: 4px;
+  padding: 10px 0 6px;
+  font-size: 0.875rem;
+}
+
 .scope-options .options,
 .scope-links {
   flex-direction: column;
@@ -211,6 +228,19 @@
 }
 .scope-links a:is(:hover, [aria-current]) {
   border-color: var(--primary);
+}
+
+@media (width < 700px) {
+  .page-header .actions:has(.week-picker),
+  .week-picker {
+    justify-content: space-between;
+    width: 100%;
+  }
+
+  .week-picker ~ .button {
+    flex: 1;
+    padding-inline: 8px;
+  }
 }
 
 @media (width >= 1100px) {

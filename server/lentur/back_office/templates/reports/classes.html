@@ -12,7 +12,7 @@
   <section class="card">
     <h2>Occupancy by weekday and hour</h2>
     {{ charts.occupancy_heatmap(heatmap) }}
-    <p class="caption">The share of spots booked, by the hour in which a class starts. Darker is fuller.</p>
+    <p class="caption">Spots booked, by the hour of the start. Darker is fuller.</p>
   </section>
   <section class="card">
     <div class="section-header">
@@ -24,7 +24,7 @@
       {{ charts.bar(title, charts.percent(figures.attendance), figures.no_show_count | count_of("no-show") ~ " of " ~ charts.count(figures.booked_count), figures.attended_count, figures.booked_count, figures.no_show_count) }}
       {% endfor %}
     </ul>
-    <p class="caption">A no-show is booked and never checked in. Clients also cancelled {{ classes.total.cancelled_count | count_of("spot") }} beforehand.</p>
+    <p class="caption">A no-show is booked and never checked in.{% if classes.total.cancelled_count %} Clients also cancelled {{ classes.total.cancelled_count | count_of("spot") }} beforehand.{% endif %}</p>
   </section>
   <section class="card">
     <h2>Classes per trainer</h2>

@@ -2,7 +2,7 @@
 {% import "macros/ui.html" as ui with context %}
 {% import "macros/forms.html" as forms with context %}
 
-{% set MAX_LISTED_CLASS_COUNT = 8 %}
+{% set MAX_LISTED_CLASS_COUNT = 5 %}
 
 {% macro class_header(title, summary) %}
 {{ ui.page_header(title, subtitle=summary.description, back=("Class", summary.url)) }}

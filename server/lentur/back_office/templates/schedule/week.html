@@ -42,10 +42,11 @@
 
 {% if classes_without_trainer %}
 {% call ui.notice(tone="warning") %}
-  <strong>{{ classes_without_trainer | length | count_of("weekly class needs", "weekly classes need") }} a trainer.</strong>
+  <strong>{{ classes_without_trainer | length | count_of("class needs", "classes need") }} a trainer.</strong>
   The usual trainer is busy or no longer teaches there, so clients cannot book yet.
+  {% if classes_without_trainer | length > schedule.MAX_LISTED_CLASS_COUNT %}These are the first {{ schedule.MAX_LISTED_CLASS_COUNT }}.{% endif %}
   <ul class="skipped-classes">
-    {% for row in classes_without_trainer[:5] %}
+    {% for row in classes_without_trainer[:schedule.MAX_LISTED_CLASS_COUNT] %}
     <li>
       <span>{{ row.title }} · {{ row.starts_at | datetime(row.studio.zone) }} · {{ row.studio.name }}</span>
       <span class="actions">
