@@ -31,6 +31,7 @@ test('back office: empty schedule and reports', async ({ page, server }) => {
   await captureBackOffice(page, 'schedule-no-trainer')
 
   await page.goto('/admin/reports')
+  await expect(page.getByText('No payments in this period')).toBeVisible()
   await captureBackOffice(page, 'reports-empty')
 })
 
@@ -69,6 +70,7 @@ test('back office: weekly series', async ({ page, server }) => {
   await pressButton(page, 'Confirm changes', 'is saved')
 
   await page.goto(`/admin/schedule/classes/${classId}/cancel?scope=series`)
+  await expect(page.getByText('This affects 2 clients.')).toBeVisible()
   await captureBackOffice(page, 'schedule-cancel-series')
 })
 
@@ -102,6 +104,7 @@ test('back office: changes to a week', async ({ page, server }) => {
     cancellationReason: 'trainer_unavailable',
   })
   await page.reload()
+  await expect(page.getByText('1 class needs a trainer.')).toBeVisible()
   await captureBackOffice(page, 'schedule-week-exceptions')
 
   await followLink(page, 'Closed days')
@@ -118,6 +121,7 @@ test('back office: reports', async ({ page, server }) => {
   await sellCard(page, 'Flex 10', 'Bank card')
   await page.goto('/admin/reports')
   await followLink(page, 'Last 7 days')
+  await expect(page.getByText('15 credits, worth Rp 1.850.000')).toBeVisible()
   await captureBackOffice(page, 'reports')
 
   await followLink(page, 'Last 12 months')

@@ -13,7 +13,7 @@ from lentur.reports.revenue import Revenue, RevenueReport
 GRID_STEP_COUNT = 4
 ROUND_STEP_FACTORS = (1, 2, 2.5, 5, 10)
 MIN_GRID_STEP = 1000
-MAX_AXIS_LABEL_COUNT = 7
+MAX_AXIS_LABEL_COUNT = 6
 HEAT_LEVEL_COUNT = 5
 
 
