@@ -30,6 +30,10 @@ TEXTS_BY_STATUS: dict[int, tuple[str, str]] = {
     ),
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ("That is too large", "Go back and send less."),
     HTTPStatus.TOO_MANY_REQUESTS: ("Too many attempts", "Wait a few minutes and try again."),
+    HTTPStatus.INTERNAL_SERVER_ERROR: (
+        "Something went wrong",
+        "Nothing was saved. If it happens again, tell whoever runs your server.",
+    ),
     HTTPStatus.SERVICE_UNAVAILABLE: (
         "Lentur is busy",
         "Nothing was saved. Wait a moment, then reload this page.",
@@ -65,6 +69,11 @@ def install_error_pages(app: FastAPI) -> None:
         is_bad_path = any(issue["loc"][0] == "path" for issue in error.errors())
         status_code = HTTPStatus.NOT_FOUND if is_bad_path else HTTPStatus.BAD_REQUEST
         return render_error_page(request, status_code)
+
+    # The framework still logs the exception after this response.
+    @app.exception_handler(Exception)
+    async def show_internal_error(request: Request, error: Exception) -> Response:
+        return render_error_page(request, HTTPStatus.INTERNAL_SERVER_ERROR)
 
     async def show_database_outage(request: Request, error: Exception) -> Response:
         if not is_transient_database_error(error):

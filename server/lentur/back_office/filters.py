@@ -7,6 +7,11 @@ from lentur import formatting
 from lentur.back_office.labels import CLASS_TYPE_LABELS, PAYMENT_METHOD_LABELS, ROLE_LABELS
 
 
+def format_amount(amount: int) -> str:
+    """A line never breaks between "Rp" and the digits."""
+    return formatting.format_rupiah(amount).replace(" ", "\N{NO-BREAK SPACE}")
+
+
 def convert_to_date(value: date, zone: ZoneInfo | None) -> date:
     if not isinstance(value, datetime):
         return value
@@ -47,7 +52,7 @@ def format_count(count: int, singular: str, plural: str | None = None) -> str:
 
 
 FILTERS = {
-    "rupiah": formatting.format_rupiah,
+    "rupiah": format_amount,
     "phone": formatting.format_phone,
     "day": format_day,
     "date": format_date,

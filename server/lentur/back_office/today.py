@@ -5,8 +5,9 @@ from fastapi import APIRouter, Response
 from lentur.back_office.pages import AdminPage
 from lentur.bookings.desk import list_overpaid_bookings
 from lentur.cards.credits import CARD_ZONE
+from lentur.cards.lookup import count_cards_awaiting_payment
 from lentur.clock import get_current_date
-from lentur.notifications import failures
+from lentur.delivery import failures
 from lentur.privacy.deletion_requests import list_open_deletion_requests
 from lentur.reports.today import get_setup_progress, summarize_today
 from lentur.studios.service import list_active_studios
@@ -31,6 +32,7 @@ async def show_today(page: AdminPage) -> Response:
         failed_deliveries=await failures.list_failed_deliveries(session, MAX_LISTED_DELIVERY_COUNT),
         failed_delivery_count=await failures.count_failed_deliveries(session),
         overdue_delivery_count=await failures.count_overdue_deliveries(session),
+        unpaid_card_count=await count_cards_awaiting_payment(session),
         deletion_requests=await list_open_deletion_requests(session),
         classes_without_trainer=await list_classes_without_trainer(session),
         overpaid_bookings=await list_overpaid_bookings(session, [studio.id for studio in studios]),

@@ -1,8 +1,8 @@
-"""Finding the cards that the desk can apply to a booking."""
+"""Finding the cards that the desk can apply to a booking, or has to collect payment for."""
 
 from collections.abc import Collection
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.cards.credits import is_valid_at
@@ -38,3 +38,7 @@ async def list_applicable_cards(
             or not set(service_ids).isdisjoint(card.included_service_ids)
         )
     ]
+
+
+async def count_cards_awaiting_payment(session: AsyncSession) -> int:
+    return await session.scalar(select(func.count()).where(MemberCard.pay_by.is_not(None))) or 0

@@ -1,10 +1,14 @@
 """Headers, cookies and unusable input, which every page handles alike."""
 
+from unittest.mock import AsyncMock
+
+import httpx2
 import pytest
 from fastapi import FastAPI
 
 from lentur.adapters import Adapters
 from lentur.back_office.app import create_back_office
+from lentur.back_office.bookings import details
 from lentur.runtime import Runtime
 from tests.back_office.browser import Browser, get_field_error, get_page_text
 
@@ -78,3 +82,20 @@ async def test_markup_in_a_name_stays_text(desk, factory):
 
     assert "<b>" not in response.text
     assert "<b>Ana</b>" in get_page_text(response)
+
+
+@pytest.mark.parametrize(
+    ("error", "status_code", "heading"),
+    [(ConnectionError, 503, "Lentur is busy"), (RuntimeError, 500, "Something went wrong")],
+)
+async def test_server_failure_shows_a_page(
+    shared_app, desk, monkeypatch, error, status_code, heading
+):
+    monkeypatch.setattr(details, "search_bookings", AsyncMock(side_effect=error))
+    transport = httpx2.ASGITransport(shared_app, raise_app_exceptions=False)
+
+    async with httpx2.AsyncClient(transport=transport, cookies=desk.cookies) as client:
+        response = await client.get("http://testserver/admin/bookings")
+
+    assert response.status_code == status_code
+    assert heading in get_page_text(response)

@@ -2,9 +2,11 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from lentur.cards.models import CardStatus
 from lentur.clock import get_current_time
 from lentur.notifications.models import Channel, DeliveryStatus, FailureReason, Notification
 from lentur.privacy.models import DeletionRequest
+from lentur.schedule.models import CancellationReason, ClassStatus
 from tests.back_office.browser import get_page_text
 
 
@@ -108,3 +110,18 @@ async def test_only_an_owner_sees_a_deletion_request(owner, desk, factory, clien
 
     assert "asked for their data to be deleted" in await get_today_text(owner)
     assert "asked for their data to be deleted" not in await get_today_text(desk)
+
+
+async def test_card_to_be_paid_at_the_studio_needs_attention(desk, factory):
+    pay_by = get_current_time() + timedelta(days=14)
+    await factory.create_member_card(None, status=CardStatus.PENDING, pay_by=pay_by)
+
+    assert "1 member card is to be paid at the studio" in await get_today_text(desk)
+
+
+async def test_class_without_a_trainer_needs_attention(desk, factory):
+    await factory.create_class(
+        status=ClassStatus.CANCELLED, cancellation_reason=CancellationReason.TRAINER_UNAVAILABLE
+    )
+
+    assert "1 class needs another trainer" in await get_today_text(desk)

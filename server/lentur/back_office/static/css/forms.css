@@ -66,10 +66,12 @@ textarea {
   color: var(--text-secondary);
 }
 :is(input:not([type='checkbox'], [type='radio']), select, textarea):focus-visible {
-  outline: 2px solid var(--primary);
+  outline: 2px solid var(--focus-color, var(--primary));
   outline-offset: -1px;
 }
 [aria-invalid='true'] {
+  --focus-color: var(--danger);
+
   border-color: var(--danger);
 }
 input:is([type='checkbox'], [type='radio']) {
@@ -125,4 +127,13 @@ input:is([type='checkbox'], [type='radio']) {
 }
 input.inline {
   width: auto;
+}
+
+@media (width < 700px) {
+  .search > .icon {
+    display: none;
+  }
+  .search input {
+    padding-left: 12px;
+  }
 }

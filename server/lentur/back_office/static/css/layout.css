@@ -189,10 +189,10 @@
   min-height: 100dvh;
   padding: 32px 20px;
   background: radial-gradient(
-      circle at 50% 130%,
-      transparent 55vmax,
-      var(--accent) calc(55vmax + 1px) calc(55vmax + 10px),
-      transparent calc(55vmax + 11px)
+      circle at 50% calc(100% + 20vw),
+      transparent 55vw,
+      var(--accent) calc(55vw + 1px) calc(55vw + 10px),
+      transparent calc(55vw + 11px)
     )
     var(--primary);
 }
@@ -204,7 +204,24 @@
   background: var(--surface);
 }
 
+@media (width < 700px) {
+  .page-header .actions:has(> :nth-child(2)) {
+    width: 100%;
+  }
+  .page-header .actions > * {
+    display: inline-flex;
+    flex-grow: 1;
+  }
+  .page-header .actions form .button {
+    flex-grow: 1;
+  }
+}
+
 @media (width >= 900px) {
+  body:has(.sidebar) {
+    min-height: 100dvh;
+    border-left: var(--sidebar-width) solid var(--primary);
+  }
   .top-bar,
   .menu-button {
     display: none;
@@ -220,7 +237,6 @@
     min-height: 40px;
   }
   .content {
-    margin-left: var(--sidebar-width);
     padding: 28px 32px 56px;
   }
 }

@@ -92,3 +92,9 @@
     justify-content: start;
   }
 }
+
+@media (width >= 1100px) {
+  .table .actions {
+    flex-wrap: nowrap;
+  }
+}

@@ -8,7 +8,7 @@
 
 {% block content %}
 {{ parts.action_header("Apply a member card", booking) }}
-{{ forms.search("Find another person’s card", query, "Card owner’s phone or email") }}
+{{ forms.search("Find another person’s card", query, "Owner’s phone or email") }}
 {% if cards %}
 {% call ui.table(["Card", "Owner", "Credits left>", ""]) %}
   {% for card in cards %}

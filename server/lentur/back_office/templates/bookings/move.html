@@ -14,8 +14,8 @@
   <h2>{{ day | day }} · {{ zone | zone }}</h2>
   <form class="actions">
     <input type="hidden" name="studio" value="{{ selection.current.id }}">
-    <a class="button quiet small" href="{{ build_current_url(day=day - timedelta(days=1)) }}" aria-label="Previous day">{{ icon("chevron-left") }}</a>
-    <a class="button quiet small" href="{{ build_current_url(day=day + timedelta(days=1)) }}" aria-label="Next day">{{ icon("chevron-right") }}</a>
+    <a class="button quiet" href="{{ build_current_url(day=day - timedelta(days=1)) }}" aria-label="Previous day">{{ icon("chevron-left") }}</a>
+    <a class="button quiet" href="{{ build_current_url(day=day + timedelta(days=1)) }}" aria-label="Next day">{{ icon("chevron-right") }}</a>
     <input class="inline" type="date" name="day" value="{{ day }}" min="2000-01-01" max="2099-12-31" aria-label="Day" required>
     <button class="button secondary">Show</button>
   </form>

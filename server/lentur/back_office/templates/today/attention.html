@@ -34,6 +34,12 @@
 {% endcall %}
 {% endif %}
 
+{% if unpaid_card_count %}
+{% call task("credit-card", unpaid_card_count | count_of("member card is", "member cards are") ~ " to be paid at the studio") %}
+  {{ ui.link_button("Open cards", "/admin/member-cards?status=pending", variant="secondary small") }}
+{% endcall %}
+{% endif %}
+
 {% if classes_without_trainer %}
 {% set first_class = classes_without_trainer[0] %}
 {% call task("user-x", classes_without_trainer | length | count_of("class needs", "classes need") ~ " another trainer", "The first is " ~ first_class.title ~ ", " ~ classes.describe(first_class) ~ ".") %}
