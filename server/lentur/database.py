@@ -15,11 +15,14 @@ from sqlalchemy import (
     Numeric,
     Text,
     TypeDecorator,
+    event,
     make_url,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from lentur.clock import get_current_time
 from lentur.tokens import generate_id
@@ -75,8 +78,18 @@ def build_driver_url(database_url: PostgresDsn) -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
+def open_connection(
+    dialect: Dialect, record: ConnectionPoolEntry, arguments: list[Any], options: dict[str, Any]
+) -> DBAPIConnection:
+    """Report every network failure, such as an unresolvable host name, as a `ConnectionError`."""
+    try:
+        return dialect.connect(*arguments, **options)
+    except OSError as error:
+        raise ConnectionError(f"Cannot connect to PostgreSQL: {error}") from error
+
+
 def create_engine(database_url: PostgresDsn, **engine_options: object) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(database_url),
         # Parameters hold contact details, which must stay out of logged exceptions.
         hide_parameters=True,
@@ -86,3 +99,5 @@ def create_engine(database_url: PostgresDsn, **engine_options: object) -> AsyncE
         },
         **engine_options,
     )
+    event.listen(engine.sync_engine, "do_connect", open_connection)
+    return engine

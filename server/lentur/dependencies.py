@@ -1,6 +1,7 @@
 """FastAPI dependencies that every router shares."""
 
 from collections.abc import AsyncIterator
+from contextlib import suppress
 from ipaddress import ip_network
 from typing import Annotated
 
@@ -36,7 +37,9 @@ async def get_client_address(connection: HTTPConnection) -> str:
     """
     host = connection.client.host if connection.client else "unknown"
     if ":" in host and "." not in host:
-        return str(ip_network((host, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
+        # A proxy that forwards the client's own header can pass any text.
+        with suppress(ValueError):
+            return str(ip_network((host, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
     return host
 
 

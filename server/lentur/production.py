@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from lentur.adapters import Adapters
 from lentur.inbox.transcription import create_transcriber
+from lentur.logs import redact_logged_exceptions
 from lentur.main import create_app
 from lentur.settings import Settings
 
@@ -13,5 +14,6 @@ def create_production_adapters(settings: Settings) -> Adapters:
 
 
 def create_production_app() -> FastAPI:
+    redact_logged_exceptions()
     settings = Settings()
     return create_app(settings, create_production_adapters(settings))

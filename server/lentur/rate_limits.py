@@ -14,6 +14,8 @@ from lentur.errors import RateLimitedError
 from lentur.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 0.5
+# A booking is counted under the lock of its class, so each must not wait for a hung Redis.
+REDIS_RETRY_INTERVAL_SECONDS = 5
 
 
 @cache
@@ -34,14 +36,18 @@ class RateLimiter:
         )
         self.shared_counter = FixedWindowRateLimiter(storage)
         self.local_counter = FixedWindowRateLimiter(MemoryStorage())
+        self.redis_retry_time = 0.0
 
     async def enforce_limit(self, notation: str, *key_parts: str, cost: int = 1) -> None:
         """Count `cost` against the limits in `notation`, such as "30/minute;300/day"."""
         for limit in parse_limits(notation):
-            try:
-                await consume_quota(self.shared_counter, limit, key_parts, cost)
-            except RedisError:
-                await consume_quota(self.local_counter, limit, key_parts, cost)
+            if time.monotonic() >= self.redis_retry_time:
+                try:
+                    await consume_quota(self.shared_counter, limit, key_parts, cost)
+                    continue
+                except RedisError:
+                    self.redis_retry_time = time.monotonic() + REDIS_RETRY_INTERVAL_SECONDS
+            await consume_quota(self.local_counter, limit, key_parts, cost)
 
     async def reset_limit(self, notation: str, *key_parts: str) -> None:
         for limit in parse_limits(notation):
