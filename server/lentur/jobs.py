@@ -3,7 +3,6 @@
 from collections.abc import Callable, Coroutine
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Literal
 
 
 @dataclass(frozen=True)
@@ -14,5 +13,3 @@ class Job:
     # The scheduler enqueues a job that has an interval, without arguments.
     interval: timedelta | None = None
     time_limit: timedelta = timedelta(minutes=5)
-    # Media jobs have their own queue, so that a long transcode cannot delay a push.
-    queue: Literal["default", "media"] = "default"

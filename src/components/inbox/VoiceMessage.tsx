@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { MessageResponse } from '../../api/generated'
 import { formatDuration } from '../../global/chat'
-import { colors, spacing } from '../../global/theme'
+import { colors, fonts, spacing } from '../../global/theme'
 import usePlayback from '../../hooks/inbox/usePlayback'
 import Text from '../Text'
 import Touchable from '../Touchable'
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   },
   duration: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1 },
-  placeholder: { fontStyle: 'italic' },
+  placeholder: { fontFamily: fonts.italic },
 })
