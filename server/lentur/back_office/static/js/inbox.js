@@ -2,7 +2,3 @@ import { listenForChanges } from './inbox-live.js'
 import { refreshPage } from './inbox-page.js'
 
 listenForChanges(refreshPage)
-
-if (document.getElementById('history')) {
-  await import('./inbox-chat.js')
-}

@@ -3,6 +3,12 @@
 {% import "macros/forms.html" as forms with context %}
 {% import "inbox/parts.html" as parts with context %}
 
+{% block head %}
+{{ super() }}
+<link rel="stylesheet" href="/admin/static/css/inbox-chat.css">
+<script type="module" src="/admin/static/js/inbox-chat.js"></script>
+{% endblock %}
+
 {% block panes %}
 {% set chat_path = "/admin/inbox/" ~ thread.id %}
 <section class="chat" aria-label="Chat">

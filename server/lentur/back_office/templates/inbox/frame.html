@@ -7,7 +7,6 @@
 {% block title %}Inbox{% endblock %}
 {% block head %}
 <link rel="stylesheet" href="/admin/static/css/inbox.css">
-<link rel="stylesheet" href="/admin/static/css/inbox-chat.css">
 <script type="module" src="/admin/static/js/inbox.js"></script>
 {% endblock %}
 
