@@ -27,9 +27,9 @@
     <p class="muted">{{ account.name }} cannot sign in.</p>
     {{ forms.post_button("Enable account", access_path ~ "/enable") }}
     {% else %}
-    <p class="muted">{{ "No password has been chosen yet." if account.password_hash is none else "A new password ends every current sign-in." }}</p>
+    <p class="muted">{{ "No password has been chosen yet." if account.password_hash is none else "A forgotten password can be reset from the sign-in screen." }}</p>
     <div class="button-list">
-      {{ forms.post_button("Send invitation again" if account.password_hash is none else "Email a password link", access_path ~ "/invite", "mail", "quiet") }}
+      {% if account.password_hash is none %}{{ forms.post_button("Send invitation again", access_path ~ "/invite", "mail", "quiet") }}{% endif %}
       {% if kind == "trainer" %}{{ ui.link_button("Issue a password", list_path ~ "/" ~ account.id ~ "/password", "key-round", "quiet") }}{% endif %}
       {% if account.id != admin.id %}{{ ui.link_button("Disable account", access_path ~ "/disable", "ban", "quiet danger") }}{% endif %}
     </div>
