@@ -1,0 +1,78 @@
+import { type APIRequestContext, expect } from '@playwright/test'
+
+import type { AcceptanceServer } from './AcceptanceServer'
+import { CONTACT, fillContact, getButton, openTab } from './booking'
+import type { Phone } from './Phone'
+
+export async function openCardsView(phone: Phone, view: 'mine' | 'packages') {
+  await openTab(phone, 'Cards')
+  await phone.page.getByRole('tab', { name: phone.t(`cards:views.${view}`) }).click()
+}
+
+export async function openPurchaseSheet(phone: Phone, name: string) {
+  await openCardsView(phone, 'packages')
+  await getButton(phone, phone.t('cards:buyNamed', { name })).click()
+}
+
+/** Buys through the store's checkout, whose result the phone's `billing` setting decides. */
+export async function payInStore(phone: Phone, name: string) {
+  await openPurchaseSheet(phone, name)
+  await fillContact(phone)
+  await phone.page
+    .getByRole('button', { name: phone.t('cards:purchase.pay', { price: '' }) })
+    .click()
+}
+
+export async function orderForStudio(phone: Phone, name: string) {
+  await openPurchaseSheet(phone, name)
+  await fillContact(phone)
+  await phone.page
+    .getByRole('radio', { name: phone.t('cards:purchase.methods.studio.label') })
+    .click()
+  await getButton(phone, phone.t('cards:purchase.order')).click()
+}
+
+/** Finds the cards that can pay for a class. */
+export function getActiveCards({ page, t }: Phone) {
+  return page.getByRole('button', { name: t('cards:history.title') })
+}
+
+/** Ends every delayed store payment at once. */
+export function settleStorePayments(server: AcceptanceServer, state: 'declined' | 'purchased') {
+  return server.send('POST', `/store-purchases/settle?state=${state}`)
+}
+
+async function listMail(request: APIRequestContext) {
+  const response = await request.get('/dev/mail.json', { params: { to: CONTACT.email } })
+  return (await response.json()) as { id: string; subject: string; text: string }[]
+}
+
+/** Runs `trigger`, and returns the first new email to `CONTACT` whose text matches `pattern`. */
+export async function waitForMail(
+  request: APIRequestContext,
+  pattern: RegExp,
+  trigger: () => Promise<unknown>,
+) {
+  const earlierIds = (await listMail(request)).map(({ id }) => id)
+  const findMail = async () =>
+    (await listMail(request)).find(({ id, text }) => !earlierIds.includes(id) && pattern.test(text))
+  await trigger()
+  await expect.poll(findMail, { timeout: 30_000 }).toBeDefined()
+  return findMail()
+}
+
+/** Submits the email form of the Restore screen, and returns the mailed code. */
+export async function requestRestoreCode(phone: Phone, request: APIRequestContext) {
+  const { page, t } = phone
+  const codePattern = /^\s*(\d{6})\s*$/m
+  await page.getByRole('textbox', { name: t('contact.email') }).fill(CONTACT.email)
+  const mail = await waitForMail(request, codePattern, () =>
+    getButton(phone, t('cards:restore.email.submit')).click(),
+  )
+  return codePattern.exec(mail.text)[1]
+}
+
+export async function submitRestoreCode(phone: Phone, code: string) {
+  await phone.page.getByRole('textbox', { name: phone.t('cards:restore.code.label') }).fill(code)
+  await getButton(phone, phone.t('cards:restore.code.submit')).click()
+}
