@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import { buildMemberCard, CANGGU } from '../support/builders'
 import { NOW } from '../support/clock'
-import { pressControl, restartApp, setAppState } from '../support/render'
+import { pressControl, setAppState } from '../support/render'
 import { buildError, server, serveMemberCards } from '../support/server'
-import { openCards, showCards } from './support'
+import { openCards, reopenCards } from './support'
 
 const HISTORY_PATH = '/member-cards/flex/history'
 const PURCHASE_ENTRY = {
@@ -78,8 +78,7 @@ test('stored cards stay when the server cannot be reached', async () => {
   const { services } = await openCards('mine')
   server.onGet('/member-cards').networkError()
 
-  await restartApp(services)
-  await showCards('mine')
+  await reopenCards('mine', services)
 
   expect(screen.getByText('5 of 5 credits left')).toBeVisible()
   expect(screen.getByText(/Couldn't refresh/)).toBeVisible()

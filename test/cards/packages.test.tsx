@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { pressControl, restartApp, setOnline } from '../support/render'
+import { pressControl, setOnline } from '../support/render'
 import { server } from '../support/server'
-import { openCards, PRODUCT, showCards } from './support'
+import { openCards, PRODUCT, reopenCards } from './support'
 
 test('a package shows its credits, validity, services and price', async () => {
   server.onGet('/cards').reply(200, [PRODUCT])
@@ -44,9 +44,8 @@ test('offline, the stored catalogue shows and buying is paused', async () => {
   const { services } = await openCards('packages')
   server.onGet('/cards').networkError()
 
-  await restartApp(services)
+  await reopenCards('packages', services)
   await setOnline(services, false)
-  await showCards('packages')
 
   expect(screen.getByText('Offline. Buying is paused.')).toBeVisible()
   expect(screen.getByRole('button', { name: 'Buy Flex 5' })).toBeDisabled()

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native'
+import Restore from '../../src/screens/cards/Restore'
 import { buildBooking, buildMemberCard } from '../support/builders'
-import { fillField, pressControl, setOnline } from '../support/render'
+import {
+  fillField,
+  navigateTo,
+  pressControl,
+  renderApp,
+  renderScreen,
+  setOnline,
+} from '../support/render'
 import { buildError, getRequests, serveBookings, server, serveMemberCards } from '../support/server'
-import { openCards } from './support'
-
-async function openRestore() {
-  const app = await openCards('mine')
-  await pressControl('Find my cards and tickets')
-  return app
-}
 
 async function submitEmail(email = 'ana@example.com') {
-  await openRestore()
   await fillField('Email', email)
   await pressControl('Send me a code')
 }
@@ -31,87 +31,100 @@ beforeEach(() => {
   })
 })
 
-test('the email is sent trimmed and in lower case', async () => {
-  await submitEmail(' Ana@Example.com ')
+describe('the forms', () => {
+  let services
 
-  expect(getRequests('post', '/restore/code')[0].body).toEqual({ email: 'ana@example.com' })
-})
+  beforeEach(async () => {
+    services = (await renderScreen(Restore)).services
+  })
 
-test('an email that the server refuses is marked as invalid', async () => {
-  server.onPost('/restore/code').reply(422, buildError('invalid_request'))
+  test('the email is sent trimmed and in lower case', async () => {
+    await submitEmail(' Ana@Example.com ')
 
-  await submitEmail('ana@studio.test')
+    expect(getRequests('post', '/restore/code')[0].body).toEqual({ email: 'ana@example.com' })
+  })
 
-  expect(screen.getByText('Invalid email')).toBeVisible()
-})
+  test('an email that the server refuses is marked as invalid', async () => {
+    server.onPost('/restore/code').reply(422, buildError('invalid_request'))
 
-test('a rate limit says how long to wait', async () => {
-  server.onPost('/restore/code').reply(429, buildError('rate_limited', { retryAfterSec: 1490 }))
+    await submitEmail('ana@studio.test')
 
-  await submitEmail()
+    expect(screen.getByText('Invalid email')).toBeVisible()
+  })
 
-  expect(screen.getByText(/Try again in 25 minutes/)).toBeVisible()
-})
+  test('a rate limit says how long to wait', async () => {
+    server.onPost('/restore/code').reply(429, buildError('rate_limited', { retryAfterSec: 1490 }))
 
-test('offline, no code can be requested', async () => {
-  const { services } = await openRestore()
+    await submitEmail()
 
-  await setOnline(services, false)
+    expect(screen.getByText(/Try again in 25 minutes/)).toBeVisible()
+  })
 
-  expect(screen.getByRole('button', { name: 'Send me a code' })).toBeDisabled()
-})
+  test('offline, no code can be requested', async () => {
+    await setOnline(services, false)
 
-test('a pasted code is reduced to its digits', async () => {
-  await submitCode(' 123 456\n')
+    expect(screen.getByRole('button', { name: 'Send me a code' })).toBeDisabled()
+  })
 
-  expect(getRequests('post', '/restore')[0].body).toEqual({
-    code: '123456',
-    email: 'ana@example.com',
+  test('a pasted code is reduced to its digits', async () => {
+    await submitCode(' 123 456\n')
+
+    expect(getRequests('post', '/restore')[0].body).toEqual({
+      code: '123456',
+      email: 'ana@example.com',
+    })
+  })
+
+  test('an incomplete code uses no attempt', async () => {
+    await submitCode('123')
+
+    expect(screen.getByText('Enter the 6 digits from the email')).toBeVisible()
+    expect(getRequests('post', '/restore')).toEqual([])
+  })
+
+  test.each([
+    ['wrong_code', /^Wrong code/],
+    ['code_expired', /has expired/],
+    ['too_many_attempts', /^Too many wrong codes/],
+  ])('the refusal %s is explained', async (code, message) => {
+    server.onPost('/restore').reply(409, buildError(code))
+
+    await submitCode()
+
+    expect(screen.getByText(message)).toBeVisible()
+  })
+
+  test('a new code can be requested for the same email', async () => {
+    await submitEmail()
+
+    await pressControl('Send a new code')
+
+    expect(getRequests('post', '/restore/code').map(({ body }) => body.email)).toEqual([
+      'ana@example.com',
+      'ana@example.com',
+    ])
   })
 })
 
-test('an incomplete code uses no attempt', async () => {
-  await submitCode('123')
+describe('in the app', () => {
+  beforeEach(async () => {
+    await renderApp()
+    await navigateTo('Restore')
+  })
 
-  expect(screen.getByText('Enter the 6 digits from the email')).toBeVisible()
-  expect(getRequests('post', '/restore')).toEqual([])
-})
+  test('restored cards are on My cards', async () => {
+    await submitCode()
 
-test.each([
-  ['wrong_code', /^Wrong code/],
-  ['code_expired', /has expired/],
-  ['too_many_attempts', /^Too many wrong codes/],
-])('the refusal %s is explained', async (code, message) => {
-  server.onPost('/restore').reply(409, buildError(code))
+    await pressControl('See my cards')
 
-  await submitCode()
+    expect(screen.getByText('5 of 5 credits left')).toBeVisible()
+  })
 
-  expect(screen.getByText(message)).toBeVisible()
-})
+  test('restored tickets are on Tickets', async () => {
+    await submitCode()
 
-test('a new code can be requested for the same email', async () => {
-  await submitEmail()
+    await pressControl('See my tickets')
 
-  await pressControl('Send a new code')
-
-  expect(getRequests('post', '/restore/code').map(({ body }) => body.email)).toEqual([
-    'ana@example.com',
-    'ana@example.com',
-  ])
-})
-
-test('restored cards are on My cards', async () => {
-  await submitCode()
-
-  await pressControl('See my cards')
-
-  expect(screen.getByText('5 of 5 credits left')).toBeVisible()
-})
-
-test('restored tickets are on Tickets', async () => {
-  await submitCode()
-
-  await pressControl('See my tickets')
-
-  expect(screen.getByText('Deep Stretch')).toBeVisible()
+    expect(screen.getByText('Deep Stretch')).toBeVisible()
+  })
 })

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 import { buildMemberCard, CONTACT } from '../support/builders'
 import { advanceTime } from '../support/clock'
-import { fillField, pressControl, restartApp } from '../support/render'
+import { fillField, pressControl } from '../support/render'
 import { buildError, getRequests, server } from '../support/server'
 import {
   acceptPurchase,
@@ -10,8 +10,8 @@ import {
   payInStore,
   PRODUCT,
   PURCHASE_PATH,
+  reopenCards,
   servePurchase,
-  showCards,
   STATUS_PATH,
 } from './support'
 
@@ -89,8 +89,7 @@ test('a declined payment says so, also after a restart, and leaves no card', asy
 
   servePurchase('declined', null)
   await advanceTime(2000)
-  await restartApp(services)
-  await showCards('mine')
+  await reopenCards('mine', services)
 
   expect(screen.getByText('Payment declined')).toBeVisible()
   expect(screen.getAllByText('Flex 5')).toHaveLength(1)
@@ -120,8 +119,7 @@ test('a payment that settles with the app closed is one card at the next launch'
   const { services } = await payInStore()
 
   servePurchase('paid', buildMemberCard())
-  await restartApp(services)
-  await showCards('mine')
+  await reopenCards('mine', services)
 
   expect(screen.getAllByText('Flex 5')).toHaveLength(1)
   expect(screen.getByText('5 of 5 credits left')).toBeVisible()
@@ -140,7 +138,7 @@ test.each([
   const [firstRequest] = getPurchaseRequests()
   server.resetHistory()
 
-  await restartApp(services)
+  await reopenCards('mine', services)
 
   const [repeatedRequest] = getPurchaseRequests()
   expect(repeatedRequest.body).toEqual(firstRequest.body)
@@ -149,7 +147,7 @@ test.each([
 
 test('a package cannot be bought again while its payment is unresolved', async () => {
   await payInStore()
-  await showCards('packages')
+  await pressControl('Packages', 'tab')
 
   await pressControl('Buy Flex 5')
 
@@ -160,8 +158,7 @@ test('a package cannot be bought again while its payment is unresolved', async (
 test('a refused receipt is kept, and sent again with corrected details', async () => {
   server.onPost(PURCHASE_PATH).reply(422, INVALID_EMAIL)
   const { services } = await payInStore()
-  await restartApp(services)
-  await showCards('mine')
+  await reopenCards('mine', services)
   acceptPurchase()
 
   await pressControl('Check my details')

@@ -108,6 +108,10 @@ const slice = createSlice({
       .addMatcher(listAllMemberCards.matchFulfilled, (state, action) => {
         state.hasSyncedCards = true
         state.memberCards = action.payload.slice(0, MAX_STORED_CARD_COUNT)
+        const paidCards = action.payload.filter(({ status }) => status !== 'pending')
+        state.purchases = state.purchases.filter(
+          ({ paymentRef }) => !paidCards.some((card) => card.paymentRef === paymentRef),
+        )
       })
       .addMatcher(
         isAnyOf(

@@ -17,10 +17,10 @@ MAX_VALID_DAYS = 1095
 class CardPackageForm(Form):
     name = LineField("Name", max_length=40, render_kw={"placeholder": "Flex 10"})
     credits = CountField(
-        "Credits", minimum=1, maximum=MAX_CREDITS, description="One a person, a class."
+        "Credits", minimum=1, maximum=MAX_CREDITS, description="One credit admits one person."
     )
     valid_days = CountField(
-        "Valid for (days)", minimum=1, maximum=MAX_VALID_DAYS, description="From the payment."
+        "Valid for (days)", minimum=1, maximum=MAX_VALID_DAYS, description="Counted from the payment."
     )
     price = RupiahField("Price")
     covered_class_types = CheckboxListField(

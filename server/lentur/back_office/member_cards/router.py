@@ -13,6 +13,7 @@ from lentur.back_office.pages import FORM_METHODS, AdminPage
 from lentur.back_office.studio_selection import SelectedStudio
 from lentur.cards import catalogue
 from lentur.cards.desk import record_card_payment
+from lentur.cards.errors import CardNotFoundError
 from lentur.cards.models import CardStatus
 from lentur.cards.queries import get_member_card, list_ledger_entries
 from lentur.cards.search import search_member_cards
@@ -44,16 +45,12 @@ async def show_member_card(
     page: AdminPage, selection: SelectedStudio, card_id: Identifier, cursor: Cursor | None = None
 ) -> Response:
     """Show a card. Its form records the payment of a pending one."""
-    card = await get_member_card(page.session, card_id)
     form = await page.load_form(PaymentForm)
     form.set_studios(selection)
     if page.validate_submission(form):
-        message = None
-        async with page.catch_domain_errors(ERROR_TEXTS):
-            await record_card_payment(page.session, card_id, form.build_transaction(page.admin))
-            message = f"Payment of {format_rupiah(card.price)} recorded. The card is active."
-        return redirect_to_card(page, card_id, message)
+        return await submit_payment(page, card_id, form)
 
+    card = await get_member_card(page.session, card_id)
     services = await catalogue.list_offered_services(page.session)
     return await render_card_page(
         page,
@@ -65,3 +62,16 @@ async def show_member_card(
         payments=await list_card_payments(page.session, card_id),
         bookings=await list_upcoming_card_bookings(page.session, card_id),
     )
+
+
+async def submit_payment(page: AdminPage, card_id: str, form: PaymentForm) -> Response:
+    try:
+        async with page.catch_domain_errors(ERROR_TEXTS):
+            transaction = form.build_transaction(page.admin)
+            card = await record_card_payment(page.session, card_id, transaction)
+            message = f"Payment of {format_rupiah(card.price)} recorded. The card is active."
+            return redirect_to_card(page, card_id, message)
+    except CardNotFoundError:
+        message = "That order was cancelled, so no payment was recorded. Sell the card here."
+        return page.redirect("/admin/member-cards/new", message, "danger")
+    return redirect_to_card(page, card_id)

@@ -128,6 +128,16 @@ async def test_payment_and_cancellation_at_once_never_leave_money_without_a_card
     assert len(await get_cards(api, client)) == expected_count
 
 
+async def test_payment_for_a_cancelled_order_says_that_nothing_was_recorded(
+    desk, api, client, order, payment_fields
+):
+    await post_purchase_cancellation(api, client, order)
+
+    response = await desk.submit(get_order_path(order), payment_fields)
+
+    assert "no payment was recorded" in get_page_text(response)
+
+
 async def test_desk_cannot_take_money_for_a_pending_store_payment(
     desk, api, client, product, runtime, payment_fields, fetch_all
 ):

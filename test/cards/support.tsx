@@ -1,7 +1,11 @@
+import { screen } from '@testing-library/react-native'
 import type { CardProductResponse } from '../../src/api/generated'
+import useCardSync from '../../src/hooks/useCardSync'
 import { contactUsed } from '../../src/redux/contact'
+import Cards from '../../src/screens/cards/Cards'
 import { buildMemberCard, CONTACT, MAT } from '../support/builders'
-import { navigateTo, pressControl, renderApp } from '../support/render'
+import { discardTimers } from '../support/clock'
+import { pressControl, renderScreen, waitForIdle } from '../support/render'
 import { server, serveMemberCards } from '../support/server'
 
 export const PRODUCT: CardProductResponse = {
@@ -34,14 +38,22 @@ export function acceptPurchase(card = PENDING_CARD) {
   server.onPost(PURCHASE_PATH).reply(() => [201, servePurchase('pending', card)])
 }
 
-export function showCards(view) {
-  return navigateTo('Tabs', { params: { view }, screen: 'Cards' })
+function SyncedCards(props) {
+  useCardSync()
+  return <Cards {...props} />
 }
 
-export async function openCards(view, options = {}) {
-  const app = await renderApp(options)
-  await showCards(view)
-  return app
+export function openCards(view, options = {}) {
+  return renderScreen(SyncedCards, { params: { view }, ...options })
+}
+
+/** Closes the app, and opens `view` on the same storage and keychain. */
+export async function reopenCards(view, services) {
+  await waitForIdle()
+  screen.unmount()
+  discardTimers()
+  await openCards(view, { services })
+  await waitForIdle()
 }
 
 /** Opens the sheet of `PRODUCT`, on a phone that knows the client's details. */
