@@ -59,4 +59,42 @@ describeInEachLanguage(() => {
     await getRow(phone, 'Deep Stretch').click()
     await phone.capture('ticket-past')
   })
+
+  test('ticket states', async ({ phone, server }) => {
+    const { page, t } = phone
+    await createClientTimetable(server)
+    await phone.launch()
+    await bookClass(phone, 'Deep Stretch', 2)
+    const booking = (await server.listBookings()).at(-1)
+
+    async function reopenTicket(bookingPage) {
+      const json = { items: [], movedBookingIds: [], nextCursor: null, ...bookingPage }
+      await page.route('**/bookings', async (route) =>
+        route.fulfill({ json, response: await route.fetch() }),
+      )
+      await phone.restart()
+      await openTab(phone, 'Tickets')
+      await getRow(phone, 'Deep Stretch').click()
+    }
+
+    await reopenTicket({ items: [{ ...booking, amountDue: 0, status: 'checked_in' }] })
+    await expect(getText(phone, t('tickets:nothingToPay'))).toBeVisible()
+    await phone.capture('ticket-checked-in')
+
+    const session = { ...booking.session, status: 'cancelled' }
+    const cancellation = { amountDue: -300_000, cancelledBy: 'studio', status: 'cancelled' }
+    await reopenTicket({ items: [{ ...booking, ...cancellation, session }] })
+    await expect(getText(phone, t('tickets:invalid.classCancelled'))).toBeVisible()
+    await phone.capture('ticket-class-cancelled')
+
+    await reopenTicket({ movedBookingIds: [booking.id] })
+    await expect(getText(phone, t('tickets:invalid.moved'))).toBeVisible()
+    await phone.capture('ticket-moved')
+
+    const data = { bookingId: 'unknown', notificationId: '1', type: 'booking_confirmed' }
+    await phone.openPush({ body: '', data, title: '' })
+    await expect(getText(phone, t('tickets:missing.title'))).toBeVisible()
+    await phone.capture('ticket-missing')
+    await page.unrouteAll({ behavior: 'ignoreErrors' })
+  })
 })

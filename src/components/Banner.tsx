@@ -1,7 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import type { ReactElement } from 'react'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { type ReactElement, useEffect } from 'react'
+import {
+  AccessibilityInfo,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native'
 import { colors, radius, sizes, spacing, type Tone, tones } from '../global/theme'
 import Icon from './Icon'
 import Text from './Text'
@@ -20,6 +27,14 @@ type Props = {
 export default function Banner(props: Props): ReactElement {
   const { action, icon = CircleAlert, inset, message, style, tone = 'warning' } = props
   const { background, foreground } = tones[tone]
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (tone === 'danger' && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message)
+    }
+  }, [message, tone])
+
   return (
     <View
       aria-live="polite"

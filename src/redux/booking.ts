@@ -77,7 +77,9 @@ function sendBooking(pending: PendingBooking): AppThunk<Promise<void>> {
       dispatch(bookingConfirmed({ bookingId: booking.id }))
     } else {
       const apiError = toApiError(error)
-      dispatch(isRefusal(apiError) ? requestRefused(apiError) : requestUnanswered(apiError))
+      // The server answers a replay before it applies a rate limit, so that error is definite too.
+      const isDefinite = isRefusal(apiError) || apiError.code === 'rate_limited'
+      dispatch(isDefinite ? requestRefused(apiError) : requestUnanswered(apiError))
     }
   }
 }

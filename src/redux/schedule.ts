@@ -70,12 +70,12 @@ export const { selectDay, selectScheduledSession, selectServices, selectStudio, 
 /** Stores a studio's services, and its days from `firstDate` that are missing or stale. */
 export function prefetchSchedule(studioId: string, firstDate: CalendarDate): AppThunk {
   return (dispatch, getState) => {
-    dispatch(api.util.prefetch('listServices', { studioId }, {}))
+    void dispatch(api.util.prefetch('listServices', { studioId }, {}))
     for (let dayIndex = 0; dayIndex <= PREFETCH_DAY_COUNT; dayIndex += 1) {
       const date = addDays(firstDate, dayIndex)
       const fetchedAt = selectDay(getState(), studioId, date)?.fetchedAt ?? 0
       if (Date.now() - fetchedAt > PREFETCH_MAX_AGE_MS) {
-        dispatch(api.util.prefetch('listSessions', { date, studioId }, { force: true }))
+        void dispatch(api.util.prefetch('listSessions', { date, studioId }, { force: true }))
       }
     }
   }

@@ -72,7 +72,7 @@ export function fetchNextBookingPage({ items, nextCursor }: BookingPage): AppThu
   return (dispatch, getState) => {
     const isAllUpcoming = items.every(({ session }) => !hasEnded(session, Date.now()))
     if (nextCursor !== null && (isAllUpcoming || !getState().tickets.isHistoryComplete)) {
-      dispatch(api.util.prefetch('listBookings', { cursor: nextCursor }, { force: true }))
+      void dispatch(api.util.prefetch('listBookings', { cursor: nextCursor }, { force: true }))
     }
   }
 }

@@ -56,6 +56,16 @@ test('a timeout locks the form', async () => {
   expect(screen.getByLabelText('Name')).toHaveProp('readOnly', true)
 })
 
+test('a rate limit leaves the form unlocked', async () => {
+  server.onPost('/bookings').reply(429, buildError('rate_limited'))
+  await openDetails()
+
+  await pressControl('Confirm')
+
+  expect(screen.getByText(/Too many tries/)).toBeVisible()
+  expect(screen.getByLabelText('Name')).toHaveProp('readOnly', false)
+})
+
 test('a retry repeats the key and the body, and opens the ticket', async () => {
   await confirmWithoutAnswer()
   acceptBookings()

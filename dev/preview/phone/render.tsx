@@ -1,6 +1,7 @@
 import './phone.css'
 
 import type { Root } from 'react-dom/client'
+import { enableScreens } from 'react-native-screens'
 
 import App from '../../../src/App'
 import { createPhone } from './createPhone'
@@ -10,6 +11,8 @@ export function render(root: Root) {
     (import.meta.env.VITE_API_URL as string | undefined) ?? `http://${location.hostname}:8000`
   const { services, controls } = createPhone(apiUrl)
 
+  // As on a phone, the screens behind the one in front are detached.
+  enableScreens()
   window.phoneControls = controls
   window.frameElement?.dispatchEvent(new Event('phonelaunch'))
   root.render(<App services={services} apiUrl={apiUrl} />)

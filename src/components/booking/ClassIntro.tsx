@@ -10,6 +10,9 @@ import AvailabilityTag from '../schedule/AvailabilityTag'
 import Text from '../Text'
 import type { LoadedSession } from './SessionLoader'
 
+/** Extends the black above the content, where a scroll bounce would show white. */
+const OVERSCROLL_HEIGHT = 600
+
 type Props = LoadedSession & { now: number }
 
 /** The class's title, time, trainer and description. Its top continues the black header. */
@@ -62,8 +65,10 @@ const styles = StyleSheet.create({
   hero: {
     backgroundColor: colors.primary,
     gap: 2,
+    marginTop: -OVERSCROLL_HEIGHT,
     paddingBottom: spacing.gutter,
     paddingHorizontal: spacing.gutter,
+    paddingTop: OVERSCROLL_HEIGHT,
   },
   trainer: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   trainerName: { flex: 1 },
