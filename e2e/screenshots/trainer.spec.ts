@@ -166,6 +166,7 @@ describeInEachLanguage(() => {
     await signInAsTrainer(phone, trainer)
     await openScanner(phone, 'Deep Stretch')
     await getButton(phone, t('trainer:scanner.torchOn')).click()
+    await expect(getVerdict(phone)).toContainText(t('trainer:scanner.prompt'))
     await phone.capture('trainer-scanner')
     await getButton(phone, t('trainer:scanner.torchOff')).click()
     const checkedIn = t('trainer:results.checked_in', { name: 'Ana Putri', size: 3 })

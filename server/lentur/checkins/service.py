@@ -6,9 +6,10 @@ Only the booking is locked, because a check-in leaves the spots of its class as 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from lentur.after_commit import LiveTopic, notify_device
 from lentur.auth.models import Account
@@ -26,11 +27,20 @@ from lentur.tokens import generate_id
 
 CHECK_IN_LEAD_TIME = timedelta(minutes=60)
 
-CLASS_OF_TRAINER = select(ClassSession).where(
-    ClassSession.id == bindparam("class_id"), ClassSession.trainer_id == bindparam("trainer_id")
+LockedBooking = aliased(
+    Booking,
+    select(Booking)
+    .where(Booking.code == bindparam("code"))
+    .with_for_update(key_share=True)
+    .subquery(),
 )
-LOCKED_BOOKING_BY_CODE = (
-    select(Booking).where(Booking.code == bindparam("code")).with_for_update(key_share=True)
+# One row if the trainer teaches the class. It holds the locked booking of the code, or None.
+CLASS_AND_BOOKING = (
+    select(ClassSession, LockedBooking)
+    .outerjoin(LockedBooking, true())
+    .where(
+        ClassSession.id == bindparam("class_id"), ClassSession.trainer_id == bindparam("trainer_id")
+    )
 )
 INSERT_SCAN = insert(Scan).on_conflict_do_nothing(index_elements=[Scan.id]).returning(Scan.id)
 
@@ -103,12 +113,11 @@ async def get_first_outcome(
 async def check_in_ticket(
     session: AsyncSession, trainer: Account, request: CheckInRequest
 ) -> CheckInOutcome:
-    class_session = await session.scalar(
-        CLASS_OF_TRAINER, {"class_id": request.session_id, "trainer_id": trainer.id}
-    )
-    if class_session is None:
+    parameters = {"class_id": request.session_id, "trainer_id": trainer.id, "code": request.code}
+    row = (await session.execute(CLASS_AND_BOOKING, parameters)).one_or_none()
+    if row is None:
         raise ClassNotFoundError(f"The trainer has no class with id {request.session_id}")
-    booking = await session.scalar(LOCKED_BOOKING_BY_CODE, {"code": request.code})
+    class_session, booking = row
     scanned_at = min(request.scanned_at, get_current_time())
     outcome = evaluate_ticket(booking, class_session, scanned_at)
     return await record_scan(session, request.scan_id, trainer, class_session, outcome)

@@ -91,8 +91,8 @@ export default function ClientList({ onSelectBooking, rosterClass }: Props): Rea
       ListEmptyComponent={
         <EmptyState
           icon={Users}
-          message={t('roster.emptyMessage')}
-          title={t('roster.emptyTitle')}
+          message={t(`roster.empty.${rosterClass.status}.message`)}
+          title={t(`roster.empty.${rosterClass.status}.title`)}
         />
       }
       maintainVisibleContentPosition={{ disabled: true }}

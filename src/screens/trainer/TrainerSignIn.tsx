@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { z } from 'zod/v3'
 import { getErrorCode, getErrorMessage } from '../../api/errors'
 import ArcMotif from '../../components/ArcMotif'
@@ -24,6 +25,7 @@ import { signIn } from '../../redux/trainer/signIn'
 export default function TrainerSignIn(): ReactElement {
   const { t } = useTranslation('trainer')
   const dispatch = useAppDispatch()
+  const { bottom } = useSafeAreaInsets()
   const forcedSignOut = useAppSelector(selectForcedSignOut)
   const [failure, setFailure] = useState<string | undefined>(
     forcedSignOut ? t(`signIn.errors.${forcedSignOut.reason}`) : undefined,
@@ -92,7 +94,8 @@ export default function TrainerSignIn(): ReactElement {
           />
         </View>
       </View>
-      <View style={styles.decoration}>
+      {/* The arcs run under the home indicator, to the edge of the screen. */}
+      <View style={[styles.decoration, { marginBottom: -bottom }]}>
         <ArcMotif size={420} style={styles.motif} />
       </View>
       {isResetShown && (
