@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { toApiError } from '../../api/errors'
 import { useChangeBookingMutation } from '../../api/generated'
 import { getBookingErrorMessage } from '../../global/bookingErrors'
-import { formatDayAndTime } from '../../global/dates'
+import { formatDateAndTime } from '../../global/dates'
 import { formatMoney } from '../../global/money'
 import type { Selection } from '../../global/navigation'
 import type { LocalTicket } from '../../global/tickets'
@@ -13,7 +13,6 @@ import { showToast } from '../../global/toast'
 import { guestsSchema, resizeGuestNames } from '../../global/validation'
 import useAppNavigation from '../../hooks/useAppNavigation'
 import useIsOnline from '../../hooks/useIsOnline'
-import useNow from '../../hooks/useNow'
 import useQuote from '../../hooks/useQuote'
 import useSpotsConflict from '../../hooks/useSpotsConflict'
 import Text from '../Text'
@@ -29,7 +28,6 @@ type Props = LoadedSession & { selection: Selection; ticket: LocalTicket }
 export default function ChangeForm({ selection, session, studio, ticket }: Props): ReactElement {
   const { t } = useTranslation('booking')
   const navigation = useAppNavigation()
-  const now = useNow()
   const isOnline = useIsOnline()
   const quote = useQuote(session, selection, ticket)
   const returnToClass = useSpotsConflict(session.id)
@@ -79,7 +77,7 @@ export default function ChangeForm({ selection, session, studio, ticket }: Props
       <Text color="textSecondary" variant="small">
         {t('change.replaces', {
           count: ticket.partySize,
-          time: formatDayAndTime(bookedSession.startsAt, ticket.studio.timezone, now),
+          time: formatDateAndTime(bookedSession.startsAt, ticket.studio.timezone),
           title: bookedSession.title,
         })}
       </Text>

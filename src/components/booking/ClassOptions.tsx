@@ -62,34 +62,32 @@ export default function ClassOptions({ params, session, studio, title }: Props):
     }
   }
 
-  const header = (
+  const footer = (isOpen || canJoinWaitlist) && (
     <>
-      <Header title={title} />
-      <OfflineBanner />
+      <OfflineBanner inset />
       {conflictSpotsLeft !== undefined && (
-        <Banner message={getSpotsLeftMessage(conflictSpotsLeft)} tone="danger" />
+        <Banner inset message={getSpotsLeftMessage(conflictSpotsLeft)} tone="danger" />
+      )}
+      {isOpen ? (
+        <TotalFooter
+          amount={calculatePrice(order).total}
+          caption={card ? t('totalBeforeCard') : t('totalFor', { size: partySize })}
+          disabled={!isOnline}
+          label={t(ticket ? 'change.continue' : 'book')}
+          onPress={openReview}
+        />
+      ) : (
+        <Button
+          disabled={!isOnline}
+          label={t('waitlist:join')}
+          onPress={() => navigation.navigate('JoinWaitlist', { partySize, sessionId })}
+        />
       )}
     </>
   )
-  const bookFooter = isOpen && (
-    <TotalFooter
-      amount={calculatePrice(order).total}
-      caption={t(card ? 'totalBeforeCard' : 'totalFor', { size: partySize })}
-      disabled={!isOnline}
-      label={t(ticket ? 'change.continue' : 'book')}
-      onPress={openReview}
-    />
-  )
-  const waitlistFooter = canJoinWaitlist && (
-    <Button
-      disabled={!isOnline}
-      label={t('waitlist:join')}
-      onPress={() => navigation.navigate('JoinWaitlist', { partySize, sessionId })}
-    />
-  )
 
   return (
-    <Screen footer={bookFooter || waitlistFooter} header={header} scroll>
+    <Screen footer={footer} header={<Header title={title} />} scroll>
       <ClassIntro now={now} session={session} studio={studio} />
       {shownEntry ? (
         <WaitlistCard entry={shownEntry} inset now={now} />

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next'
 import useIsOnline from '../../hooks/useIsOnline'
 import Banner from '../Banner'
 
-export default function OfflineBanner(): ReactElement | null {
+type Props = { inset?: boolean }
+
+export default function OfflineBanner({ inset }: Props): ReactElement | null {
   const { t } = useTranslation('booking')
-  return useIsOnline() ? null : <Banner icon={WifiOff} message={t('offline')} />
+  return useIsOnline() ? null : <Banner icon={WifiOff} inset={inset} message={t('offline')} />
 }

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     flex: 0,
     flexBasis: DAY_HEIGHT + 1,
+    flexShrink: 0,
   },
   week: { marginBottom: 0, marginTop: 0, paddingLeft: spacing.xs, paddingRight: spacing.xs },
 })

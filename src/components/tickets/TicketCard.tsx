@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   perforation: {
     alignItems: 'center',
     flexDirection: 'row',
+    marginBottom: spacing.xs,
     marginHorizontal: -NOTCH_SIZE / 2,
   },
   top: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
