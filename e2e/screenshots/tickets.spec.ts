@@ -91,7 +91,11 @@ describeInEachLanguage(() => {
     await expect(getText(phone, t('tickets:invalid.moved'))).toBeVisible()
     await phone.capture('ticket-moved')
 
-    const data = { bookingId: 'unknown', notificationId: '1', type: 'booking_confirmed' }
+    const data = {
+      bookingId: 'unknown',
+      notificationId: 'unknown-booking',
+      type: 'booking_confirmed',
+    }
     await phone.openPush({ body: '', data, title: '' })
     await expect(getText(phone, t('tickets:missing.title'))).toBeVisible()
     await phone.capture('ticket-missing')

@@ -14,7 +14,8 @@ export default function TicketAmounts({ ticket }: Props): ReactElement | null {
   const { amountDue, creditsUsed, status, total } = ticket
   const isBooked = status === 'confirmed' || status === 'checked_in'
   const isRefundDue = amountDue < 0
-  if (!isBooked && !isRefundDue) {
+  // A ticket on another phone is no longer updated, so its amounts can be stale.
+  if (status === 'moved' || (!isBooked && !isRefundDue)) {
     return null
   }
   const dueLabel = amountDue === 0 ? t('nothingToPay') : t('booking:payAtStudio')
