@@ -1,11 +1,11 @@
 import { type APIRequestContext, expect } from '@playwright/test'
 
 import type { AcceptanceServer } from './AcceptanceServer'
-import { CONTACT, fillContact, getButton, openTab } from './booking'
+import { CONTACT, fillContact, getButton } from './booking'
 import type { Phone } from './Phone'
 
 export async function openCardsView(phone: Phone, view: 'mine' | 'packages') {
-  await openTab(phone, 'Cards')
+  await phone.page.getByRole('tab', { name: phone.t('tabs.Cards'), exact: true }).click()
   await phone.page.getByRole('tab', { name: phone.t(`cards:views.${view}`) }).click()
 }
 

@@ -95,7 +95,11 @@ test('a failed first load is an error, not an empty list', async () => {
 test('erasure removes the stored cards', async () => {
   serveMemberCards([buildMemberCard()])
   await openCards('mine')
-  server.onGet('/member-cards').reply(410, buildError('client_erased'))
+  server.onGet('/member-cards').reply(() => {
+    // No later response can be what removes the cards.
+    server.onGet('/member-cards').networkError()
+    return [410, buildError('client_erased')]
+  })
 
   await setAppState('background')
   await setAppState('active')
