@@ -1,13 +1,25 @@
-"""Gives the framework's plain-text refusal of an oversized body the API's error format."""
+"""Refusing an oversized body before its request takes effect, in the API's error format."""
 
 from http import HTTPStatus
 
+from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from lentur.error_responses import build_error_response
 
 
+def require_body_within_limit(connection: HTTPConnection) -> None:
+    """Starlette lets a route that reads no body run, and only then replaces its response."""
+    content_length = int(connection.headers.get("content-length", 0))
+    if content_length > connection.scope.get(MAX_BODY_SIZE_SCOPE_KEY, content_length):
+        raise HTTPException(HTTPStatus.REQUEST_ENTITY_TOO_LARGE)
+
+
 class BodyLimitResponseMiddleware:
+    """Replaces the framework's plain-text refusal."""
+
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
 from lentur.after_commit import get_effects
+from lentur.body_limit import require_body_within_limit
 from lentur.runtime import Runtime
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
@@ -24,6 +25,7 @@ async def get_session(
     connection: HTTPConnection, background_tasks: BackgroundTasks
 ) -> AsyncIterator[AsyncSession]:
     """Provide the request's transaction. Its effects are dispatched after the response."""
+    require_body_within_limit(connection)
     runtime = await get_runtime(connection)
     async with runtime.session_factory.begin() as session:
         yield session

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from lentur.dependencies import DatabaseSession
@@ -15,12 +15,14 @@ device_bearer = HTTPBearer(scheme_name="DeviceToken", auto_error=False)
 
 
 async def get_current_device(
+    request: Request,
     session: DatabaseSession,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(device_bearer)],
 ) -> Device:
     if credentials is None:
         raise InvalidTokenError
-    return await authenticate_device(session, credentials.credentials)
+    can_store_data = request.method in ("POST", "PUT")
+    return await authenticate_device(session, credentials.credentials, lock=can_store_data)
 
 
 CurrentDevice = Annotated[Device, Depends(get_current_device)]

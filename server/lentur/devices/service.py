@@ -7,6 +7,7 @@ from lentur.errors import DomainError, InvalidTokenError
 from lentur.tokens import generate_token, hash_token
 
 DEVICE_BY_TOKEN_HASH = select(Device).where(Device.token_hash == bindparam("token_hash"))
+LOCKED_DEVICE_BY_TOKEN_HASH = DEVICE_BY_TOKEN_HASH.with_for_update(read=True)
 
 
 class ClientErasedError(DomainError):
@@ -28,8 +29,13 @@ async def register_device(session: AsyncSession, request: DeviceRequest) -> tupl
     return device, token
 
 
-async def authenticate_device(session: AsyncSession, token: str) -> Device:
-    device = await session.scalar(DEVICE_BY_TOKEN_HASH, {"token_hash": hash_token(token)})
+async def authenticate_device(session: AsyncSession, token: str, *, lock: bool = False) -> Device:
+    """With `lock`, an erasure of the device runs before or after this transaction, never during.
+
+    The lock is shared, so the requests of one device do not wait for each other.
+    """
+    statement = LOCKED_DEVICE_BY_TOKEN_HASH if lock else DEVICE_BY_TOKEN_HASH
+    device = await session.scalar(statement, {"token_hash": hash_token(token)})
     if device is None:
         raise InvalidTokenError
     if device.erased_at is not None:
