@@ -18,6 +18,7 @@ from lentur.dispatcher import LIVE_EVENTS
 logger = logging.getLogger(__name__)
 
 PING_INTERVAL_SECONDS = 5
+REPLY_TIMEOUT_SECONDS = 5
 RECONNECT_DELAY_SECONDS = 1
 
 
@@ -42,7 +43,10 @@ class LiveHub:
     def __init__(self, redis_url: str, channel: str) -> None:
         # A silent reconnection would hide that events were missed, so the client never retries.
         self.redis = Redis.from_url(
-            redis_url, retry=Retry(NoBackoff(), 0), socket_connect_timeout=PING_INTERVAL_SECONDS
+            redis_url,
+            retry=Retry(NoBackoff(), 0),
+            socket_connect_timeout=REPLY_TIMEOUT_SECONDS,
+            socket_timeout=REPLY_TIMEOUT_SECONDS,
         )
         self.channel = channel
         self.subscribers_by_audience: defaultdict[str, set[Subscriber]] = defaultdict(set)
@@ -83,7 +87,7 @@ class LiveHub:
             message = await pubsub.get_message(timeout=PING_INTERVAL_SECONDS)
             if message is None:
                 await pubsub.ping()
-                message = await pubsub.get_message(timeout=PING_INTERVAL_SECONDS)
+                message = await pubsub.get_message(timeout=REPLY_TIMEOUT_SECONDS)
             if message is None:
                 raise TimeoutError("Redis did not answer a ping")
             if message["type"] == "subscribe":

@@ -1,8 +1,9 @@
 import json
+import signal
 
 import pytest
 
-from lentur.live import connection
+from lentur.live import connection, hub
 from tests.auth.support import create_trainer_token
 from tests.booking_requests import post_booking
 from tests.live.support import (
@@ -20,6 +21,7 @@ from tests.notifications.processes import (
     run_redis,
     use_redis_port,
     wait_for_port,
+    wait_until,
 )
 
 POLICY_VIOLATION = 1008
@@ -125,6 +127,34 @@ async def test_connections_share_one_redis_subscription(runtime, port):
         [(_, count)] = await runtime.redis.pubsub_numsub(runtime.dispatcher.live_channel)
 
     assert count == 1
+
+
+class TestIdleSubscription:
+    @pytest.fixture
+    async def websocket(self, runtime, monkeypatch):
+        monkeypatch.setattr(hub, "PING_INTERVAL_SECONDS", 0.01)
+        redis_port = find_free_port()
+        with run_redis(redis_port) as self.redis:
+            async with serve_api(use_redis_port(runtime.settings, redis_port)) as server:
+                port, self.runtime = server
+                yield await subscribe(port)
+
+    async def test_survives_while_redis_answers_pings(self, websocket):
+        async def has_pinged_repeatedly():
+            statistics = await self.runtime.redis.info("commandstats")
+            return statistics.get("cmdstat_ping", {"calls": 0})["calls"] > 3
+
+        await wait_until(has_pinged_repeatedly)
+
+        assert await collect_topics(self.runtime, websocket) == set()
+
+    async def test_ends_when_redis_hangs(self, websocket):
+        self.redis.send_signal(signal.SIGSTOP)
+
+        close_code = await wait_for_close_code(websocket)
+
+        self.redis.send_signal(signal.SIGCONT)
+        assert close_code == TRY_AGAIN_LATER
 
 
 class TestRedisOutage:
