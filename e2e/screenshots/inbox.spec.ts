@@ -1,5 +1,5 @@
 import { describeInEachLanguage, expect, type Phone, test } from '../support'
-import { getButton, getText, goBack, launchAndRegister, openTab } from '../support/booking'
+import { getButton, getRow, getText, goBack, launchAndRegister, openTab } from '../support/booking'
 import {
   createThread,
   getComposer,
@@ -54,7 +54,7 @@ describeInEachLanguage(() => {
     await expect(getText(phone, t('inbox:chat.notSent'))).toBeVisible()
     await phone.capture('chat-not-sent')
     await phone.page.unroute(THREADS_URL)
-    await getButton(phone, t('actions.retry')).click()
+    await getButton(phone, t('inbox:chat.resend')).click()
     await getComposer(phone).fill('Halo '.repeat(402))
     await phone.capture('chat-too-long')
     await getComposer(phone).clear()
@@ -86,7 +86,7 @@ describeInEachLanguage(() => {
     await expect(getText(phone, /^Video/)).toBeVisible(MEDIA_JOB_WAIT)
     await thread.addVoice({ transcript, transcriptState: 'ready' })
     await thread.addVoice({ transcriptState: 'pending' })
-    await expect(getText(phone, '3')).toBeVisible()
+    await expect(getRow(phone, t('inbox:list.unread', { count: 3 }))).toBeVisible()
     await phone.capture('inbox')
 
     await openChat(phone)

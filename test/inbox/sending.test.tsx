@@ -60,7 +60,7 @@ test('a text that failed stays on screen', async () => {
 test('a retry repeats the idempotency key', async () => {
   await renderFailedMessage()
 
-  await pressControl('Try again')
+  await pressControl('Resend')
 
   const [first, second] = getRequests('post', MESSAGES_PATH)
   expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key'])

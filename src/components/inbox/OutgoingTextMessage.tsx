@@ -16,7 +16,7 @@ type Props = { message: OutgoingMessage; time: string }
 /** A text that is being sent, has failed, or was accepted and is not fetched yet. */
 export default function OutgoingTextMessage({ message, time }: Props): ReactElement {
   const { errorCode, idempotencyKey, sentAt, text } = message
-  const { t } = useTranslation(['inbox', 'common'])
+  const { t } = useTranslation('inbox')
   const dispatch = useAppDispatch()
   const isSending = useAppSelector((state) => selectSendQueue(state).includes(idempotencyKey))
   return (
@@ -39,7 +39,7 @@ export default function OutgoingTextMessage({ message, time }: Props): ReactElem
               variant="text"
             />
             <Button
-              label={t('common:actions.retry')}
+              label={t('chat.resend')}
               onPress={() => dispatch(queueMessages([idempotencyKey]))}
               small
               style={styles.action}

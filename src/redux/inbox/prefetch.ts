@@ -8,7 +8,7 @@ export function prefetchChangedThreads(): AppThunk {
     for (const { id, lastMessage } of selectThreads(getState()) ?? []) {
       const stored = selectLatestPage(getState(), id)?.items[0]
       if (lastMessage?.id !== stored?.id || lastMessage?.transcript !== stored?.transcript) {
-        dispatch(api.util.prefetch('listMessages', { id }, { force: true }))
+        void dispatch(api.util.prefetch('listMessages', { id }, { force: true }))
       }
     }
   }
