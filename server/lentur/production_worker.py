@@ -8,12 +8,14 @@ from dataclasses import replace
 
 from lentur.delivery.firebase_sender import create_push_sender
 from lentur.delivery.smtp_sender import create_mail_sender
+from lentur.logs import redact_logged_exceptions
 from lentur.production import create_production_adapters
 from lentur.settings import Settings
 from lentur.worker import run_worker
 
 
 def run_production_worker(settings: Settings, queues: Collection[str], concurrency: int) -> None:
+    redact_logged_exceptions()
     adapters = replace(
         create_production_adapters(settings),
         push_sender=create_push_sender(settings),

@@ -17,6 +17,8 @@ from lentur.jobs import Job
 from lentur.runtime import Runtime
 from lentur.settings import Settings
 
+logger = logging.getLogger(__name__)
+
 DEFAULT_CONCURRENCY = 4
 
 
@@ -36,7 +38,11 @@ class JobRunner:
         with suppress(RedisError):
             job_queue = self.runtime.dispatcher.job_queue
             self.loop_runner.run(job_queue.remove_marker(JobCall(job.name, arguments)))
-        self.loop_runner.run(job.run(self.runtime, *arguments))
+        try:
+            self.loop_runner.run(job.run(self.runtime, *arguments))
+        except Exception:
+            # Celery's own log line would quote the message, which can hold contact details.
+            logger.exception("Job %s failed", job.name)
 
 
 def register_job(celery: Celery, runner: JobRunner, job: Job) -> None:

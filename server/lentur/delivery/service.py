@@ -76,7 +76,7 @@ async def attempt_delivery(runtime: Runtime, claim: Claim, send: SendFunction) -
             claim.record_failure(error)
         except TimeoutError:
             claim.record_failure(DeliveryError(FailureReason.UNAVAILABLE))
-        except Exception as error:
-            # The other rows of the batch must still be saved. The message could hold an address.
-            logger.error("Notification %s raised %s", notification.id, type(error).__name__)
+        except Exception:
+            # The other rows of the batch must still be saved.
+            logger.exception("Notification %s could not be sent", notification.id)
             claim.record_failure(DeliveryError(FailureReason.INTERNAL_ERROR))
