@@ -3,13 +3,14 @@ import { bookClass, CONTACT, getText } from '../support/booking'
 import { waitForMail } from '../support/mail'
 import { capturePage, PHONE_SIZE, SMALL_PHONE_SIZE } from '../support/screenshots'
 
+const SIZES = [PHONE_SIZE, SMALL_PHONE_SIZE]
 const SUBJECTS = {
   en: { cancelled: 'Booking cancelled', confirmed: 'Booking confirmed' },
   id: { cancelled: 'Pesanan dibatalkan', confirmed: 'Pesanan terkonfirmasi' },
 }
 
 describeInEachLanguage(() => {
-  test('notification hint', async ({ createPhone, server }) => {
+  test('notification hint', async ({ createPhone, language, server }) => {
     await server.createClass()
     const phone = await createPhone({ promptResult: 'denied' })
     await phone.launch()
@@ -17,8 +18,11 @@ describeInEachLanguage(() => {
 
     const hint = getText(phone, phone.t('push:hint.message'))
     await expect(hint).toBeVisible()
-    await hint.evaluate((element) => element.scrollIntoView({ block: 'start' }))
-    await phone.capture('ticket-notifications-off')
+    for (const size of SIZES) {
+      await phone.page.setViewportSize(size)
+      await hint.evaluate((element) => element.scrollIntoView({ block: 'center' }))
+      await capturePage(phone.page, 'ticket-notifications-off', { group: language, sizes: [size] })
+    }
   })
 
   test('booking emails', async ({ language, page, phone, server }) => {
@@ -29,10 +33,11 @@ describeInEachLanguage(() => {
 
     for (const [name, subject] of Object.entries(SUBJECTS[language])) {
       await page.setContent((await waitForMail(page, CONTACT.email, subject)).html)
+      await expect(page.getByText('Deep Stretch')).toBeVisible()
       await capturePage(page, `email-booking-${name}`, {
         fullPage: true,
         group: language,
-        sizes: [PHONE_SIZE, SMALL_PHONE_SIZE],
+        sizes: SIZES,
       })
     }
   })

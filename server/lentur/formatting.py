@@ -8,6 +8,8 @@ from babel import dates, numbers
 
 from lentur.schemas import Language
 
+TIME_FORMATS = {Language.ENGLISH: "%H:%M %Z", Language.INDONESIAN: "%H.%M %Z"}
+
 
 def format_rupiah(amount: int) -> str:
     """Return "Rp 150.000", in every language."""
@@ -25,14 +27,15 @@ def format_day(day: date, language: Language = Language.ENGLISH) -> str:
     return dates.format_date(day, "EEE d MMM", language)
 
 
-def format_time(moment: datetime, zone: ZoneInfo) -> str:
+def format_time(moment: datetime, zone: ZoneInfo, language: Language = Language.ENGLISH) -> str:
     """Return "09:00 WITA". Babel has no English abbreviations for Indonesia's timezones."""
-    return moment.astimezone(zone).strftime("%H:%M %Z")
+    return moment.astimezone(zone).strftime(TIME_FORMATS[language])
 
 
 def format_datetime(moment: datetime, zone: ZoneInfo, language: Language = Language.ENGLISH) -> str:
     """Return "Mon 11 Jan, 09:00 WITA"."""
-    return f"{format_day(moment.astimezone(zone).date(), language)}, {format_time(moment, zone)}"
+    day = moment.astimezone(zone).date()
+    return f"{format_day(day, language)}, {format_time(moment, zone, language)}"
 
 
 def format_phone(e164_number: str) -> str:

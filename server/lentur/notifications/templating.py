@@ -35,7 +35,7 @@ def format_local_date(context: Context, timestamp: str) -> str:
 
 @pass_context
 def format_local_time(context: Context, timestamp: str) -> str:
-    return formatting.format_time(*parse_local_time(context, timestamp))
+    return formatting.format_time(*parse_local_time(context, timestamp), context["language"])
 
 
 environment = Environment(

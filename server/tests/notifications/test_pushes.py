@@ -44,7 +44,7 @@ async def test_push_uses_the_language_of_the_device(api, runtime, factory, sende
 
     await deliver_pushes(runtime)
 
-    assert sender.messages[0].body == "Deep Stretch, Sen 11 Jan, 11:00 WITA di Lentur Canggu."
+    assert sender.messages[0].body == "Deep Stretch, Sen 11 Jan, 11.00 WITA di Lentur Canggu."
 
 
 async def test_trainer_is_alerted_to_a_new_booking_in_their_language(
@@ -56,7 +56,7 @@ async def test_trainer_is_alerted_to_a_new_booking_in_their_language(
     await deliver_pushes(runtime)
 
     [push] = sender.messages
-    assert push.body == "Ana Putri, 3 orang · Deep Stretch, Sen 11 Jan, 11:00 WITA"
+    assert push.body == "Ana Putri, 3 orang · Deep Stretch, Sen 11 Jan, 11.00 WITA"
     assert push.data["sessionId"] == class_session.id
 
 

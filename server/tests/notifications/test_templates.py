@@ -58,19 +58,21 @@ def test_every_template_exists_in_both_languages():
     assert english_names == indonesian_names
 
 
-@pytest.mark.parametrize("language", Language)
+@pytest.mark.parametrize(("language", "time"), [("en", "07:00"), ("id", "07.00")])
 @pytest.mark.parametrize("kind", PUSH_KINDS)
-def test_push_gives_the_start_in_studio_time(kind, language):
-    assert "07:00 WITA" in " ".join(render_push(kind, language, CONTEXT))
+def test_push_gives_the_start_in_studio_time(kind, language, time):
+    assert f"{time} WITA" in " ".join(render_push(kind, Language(language), CONTEXT))
 
 
-@pytest.mark.parametrize(("language", "day"), [("en", "Mon 11 Jan"), ("id", "Sen 11 Jan")])
+@pytest.mark.parametrize(
+    ("language", "start"), [("en", "Mon 11 Jan, 07:00"), ("id", "Sen 11 Jan, 07.00")]
+)
 @pytest.mark.parametrize("kind", EMAIL_KINDS)
-def test_email_gives_the_start_in_studio_time(kind, language, day):
+def test_email_gives_the_start_in_studio_time(kind, language, start):
     message = render_email(kind, Language(language), CONTEXT, "ana@example.com")
 
     for part in (message.subject, message.text, message.html):
-        assert f"{day}, 07:00 WITA" in part
+        assert f"{start} WITA" in part
 
 
 @pytest.mark.parametrize("kind", EMAIL_KINDS)

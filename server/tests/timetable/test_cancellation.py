@@ -85,4 +85,5 @@ async def test_trainer_push_names_the_class_in_studio_time(
 
     _, body = render_push(notice, language, context)
 
-    assert "14 Jan, 09:00 WITA" in body
+    expected_time = "09.00" if language is Language.INDONESIAN else "09:00"
+    assert f"14 Jan, {expected_time} WITA" in body
