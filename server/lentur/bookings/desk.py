@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import any_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.bookings.creation import create_desk_booking
@@ -66,10 +66,14 @@ async def list_overpaid_bookings(
     session: AsyncSession, studio_ids: Collection[str]
 ) -> Sequence[Booking]:
     """Return the bookings of recent and upcoming classes for which a refund is owed."""
+    class_ids = select(ClassSession.id).where(
+        ClassSession.studio_id.in_(studio_ids),
+        ClassSession.starts_at > get_current_time() - REFUND_REMINDER_PERIOD,
+    )
     bookings = await session.scalars(
         BOOKINGS.where(
-            ClassSession.studio_id.in_(studio_ids),
-            ClassSession.starts_at > get_current_time() - REFUND_REMINDER_PERIOD,
+            # With a join in place of the array, PostgreSQL scans the bookings of all years.
+            Booking.session_id == any_(func.array(class_ids.correlate(None).scalar_subquery())),
             Booking.paid_amount > 0,
             or_(Booking.status == BookingStatus.CANCELLED, Booking.paid_amount > Booking.total),
         )

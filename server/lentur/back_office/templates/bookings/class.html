@@ -59,7 +59,8 @@
         {% if booking.amount_due > 0 %}
         {{ ui.link_button("Take payment", "/admin/bookings/" ~ booking.id ~ "/payment?origin=class", variant="quiet small") }}
         {% endif %}
-        {{ parts.check_in_button(booking, "class", "small") }}
+        {# After the class an undo cannot be reversed, so only the booking page offers it. #}
+        {% if not has_ended(class_session) %}{{ parts.check_in_button(booking, "class", "small") }}{% endif %}
       </div>
     </td>
   </tr>
