@@ -2,7 +2,7 @@
 
 from http import HTTPStatus
 from typing import Annotated
-from urllib.parse import urlsplit
+from urllib.parse import unquote_to_bytes, urlsplit
 
 from fastapi import Depends, HTTPException, Request, WebSocket
 from starlette.requests import HTTPConnection
@@ -14,7 +14,8 @@ from lentur.dependencies import get_runtime
 from lentur.schemas import reject_unstorable_text
 
 AUTH_SUBJECT_KEY = "auth_subject"
-FORM_MEDIA_TYPES = ("application/x-www-form-urlencoded", "multipart/form-data")
+URL_ENCODED_MEDIA_TYPE = "application/x-www-form-urlencoded"
+FORM_MEDIA_TYPES = (URL_ENCODED_MEDIA_TYPE, "multipart/form-data")
 
 
 class SignInRequiredError(Exception):
@@ -65,11 +66,17 @@ async def read_text_fields(request: Request) -> list[tuple[str, str]]:
 
 async def require_storable_input(request: Request) -> None:
     values = [*request.path_params.values(), *request.query_params.values()]
+    encoded_input = request.scope["query_string"]
     if request.method == "POST":
-        if not request.headers.get("content-type", "").startswith(FORM_MEDIA_TYPES):
+        content_type = request.headers.get("content-type", "")
+        if not content_type.startswith(FORM_MEDIA_TYPES):
             raise HTTPException(HTTPStatus.UNSUPPORTED_MEDIA_TYPE)
+        if content_type.startswith(URL_ENCODED_MEDIA_TYPE):
+            encoded_input += b"&" + await request.body()
         values += [value for _, value in await read_text_fields(request)]
     try:
+        # Starlette would silently replace invalid UTF-8, such as an encoded lone surrogate.
+        unquote_to_bytes(encoded_input).decode()
         reject_unstorable_text("".join(map(str, values)))
     except ValueError as error:
         raise HTTPException(HTTPStatus.BAD_REQUEST) from error

@@ -48,7 +48,7 @@ async def test_unknown_address_shows_the_not_found_page(desk, path):
     assert "Page not found" in get_page_text(response)
 
 
-@pytest.mark.parametrize("query", ["q=%00", f"q={'a' * 101}", "cursor=nonsense"])
+@pytest.mark.parametrize("query", ["q=%00", "q=%ED%A0%80", f"q={'a' * 101}", "cursor=nonsense"])
 async def test_unusable_query_is_refused(desk, query):
     assert (await desk.get(f"/admin/bookings?{query}")).status_code == 400
 
