@@ -28,6 +28,9 @@ from lentur.waitlist.service import leave_waitlist
 
 async def erase_client(session: AsyncSession, settings: Settings, scope: ClientScope) -> None:
     """Erase everything in `scope`. Repeating it changes nothing."""
+    await lock_devices(session, scope.device_ids)
+    # A restore locks its code before any class, booking or card, so this does too.
+    await delete_restore_codes(session, scope.device_ids, scope.emails)
     records = await lock_client_records(session, scope)
     # Leaving first keeps the freed spots from being offered to the same client.
     for entry in records.open_waitlist_entries:
@@ -39,13 +42,18 @@ async def erase_client(session: AsyncSession, settings: Settings, scope: ClientS
     await erase_member_cards(session, records.cards)
     entry_ids = [entry.id for entry in records.waitlist_entries]
     await session.execute(delete(WaitlistEntry).where(WaitlistEntry.id.in_(entry_ids)))
-    await delete_restore_codes(session, scope.device_ids, scope.emails)
     media_ids = await delete_threads(session, records.threads)
     await delete_notifications(session, scope, records)
     await anonymize_devices(session, scope.device_ids)
     publish_inbox_change(session)
     # Last, because files cannot be rolled back. A failure here rolls back the rows.
     await delete_media(settings, media_ids)
+
+
+async def lock_devices(session: AsyncSession, device_ids: Collection[str]) -> None:
+    """Wait for the devices' running writes, and hold back new ones."""
+    statement = select(Device.id).where(Device.id.in_(device_ids)).order_by(Device.id)
+    await session.execute(statement.with_for_update(key_share=True))
 
 
 async def lock_client_records(session: AsyncSession, scope: ClientScope) -> ClientRecords:
