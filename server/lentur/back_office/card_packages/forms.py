@@ -20,7 +20,10 @@ class CardPackageForm(Form):
         "Credits", minimum=1, maximum=MAX_CREDITS, description="One credit admits one person."
     )
     valid_days = CountField(
-        "Valid for (days)", minimum=1, maximum=MAX_VALID_DAYS, description="Counted from the payment."
+        "Valid for (days)",
+        minimum=1,
+        maximum=MAX_VALID_DAYS,
+        description="Counted from the payment.",
     )
     price = RupiahField("Price")
     covered_class_types = CheckboxListField(
