@@ -9,6 +9,7 @@ from lentur.after_commit import PUBLIC_AUDIENCE
 from lentur.auth.sign_ins import authenticate_access_token
 from lentur.dependencies import AppRuntime
 from lentur.devices.service import authenticate_device
+from lentur.error_responses import DATABASE_ERRORS
 from lentur.errors import DomainError
 from lentur.live.connection import close_connection, serve_events
 from lentur.live.hub import LiveHub
@@ -54,5 +55,7 @@ async def stream_changes(websocket: WebSocket, runtime: AppRuntime) -> None:
         audiences = await resolve_audiences(runtime, message)
     except (TimeoutError, ValidationError, DomainError):
         await close_connection(websocket, status.WS_1008_POLICY_VIOLATION)
+    except DATABASE_ERRORS:
+        await close_connection(websocket, status.WS_1013_TRY_AGAIN_LATER)
     else:
         await serve_events(websocket, audiences, is_staff=message.trainer_token is not None)

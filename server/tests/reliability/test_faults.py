@@ -1,16 +1,17 @@
 import asyncio
+import json
 import signal
 from contextlib import AsyncExitStack
 
-import httpx2
 import pytest
+from fastapi import status
 from pydantic import PostgresDsn
 
 from dev.factory import Factory
 from lentur.adapters import Adapters
-from lentur.main import create_app
 from lentur.migrations.runner import migrate_database
 from lentur.runtime import Runtime
+from tests.live.support import open_socket, serve_api, wait_for_close_code
 from tests.notifications.processes import (
     find_free_port,
     kill_process_group,
@@ -58,14 +59,22 @@ async def test_a_database_restart_answers_503_and_loses_no_booking(runtime, stop
         await load.assert_stored_once()
 
 
-@pytest.mark.parametrize("path", ["/studios", "/admin/password/token"])
-async def test_an_unreachable_database_address_answers_503(runtime, tmp_path, path):
+@pytest.fixture
+async def port_without_database(runtime, tmp_path):
     """A stopped server removes its socket file, as a stopped container loses its host name."""
     database_url = PostgresDsn(f"postgresql://localhost/lentur?host={tmp_path}")
-    app = create_app(runtime.settings.model_copy(update={"database_url": database_url}), Adapters())
+    settings = runtime.settings.model_copy(update={"database_url": database_url})
+    async with serve_api(settings) as (port, _):
+        yield port
 
-    transport = httpx2.ASGITransport(app)
-    async with httpx2.AsyncClient(transport=transport, base_url="http://testserver") as api:
-        response = await api.get(path)
 
-    assert response.status_code == 503
+@pytest.mark.parametrize("path", ["/studios", "/admin/password/token"])
+async def test_an_unreachable_database_address_answers_503(port_without_database, path):
+    async with create_http_client(port_without_database) as api:
+        assert (await api.get(path)).status_code == 503
+
+
+async def test_a_socket_is_told_to_retry_while_the_database_is_down(port_without_database, client):
+    websocket = await open_socket(port_without_database, json.dumps({"deviceToken": client.token}))
+
+    assert await wait_for_close_code(websocket) == status.WS_1013_TRY_AGAIN_LATER
