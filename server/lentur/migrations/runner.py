@@ -13,4 +13,4 @@ def build_alembic_config(database_url: PostgresDsn) -> Config:
 
 def migrate_database(database_url: PostgresDsn) -> None:
     """Upgrade to the latest schema. It runs its own event loop."""
-    command.upgrade(build_alembic_config(database_url), "heads")
+    command.upgrade(build_alembic_config(database_url), "head")

@@ -1,6 +1,6 @@
 import enum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from lentur.auth.models import Account
@@ -29,6 +29,7 @@ class Payment(Base):
         CheckConstraint("amount <> 0", name="amount"),
         CheckConstraint("num_nonnulls(booking_id, member_card_id) = 1", name="subject"),
         Index(None, "studio_id", "taken_at"),
+        Index(None, "taken_at", postgresql_where=text("member_card_id IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
