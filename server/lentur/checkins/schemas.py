@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Literal
 
 from pydantic import AwareDatetime, ConfigDict, Field
@@ -13,12 +13,15 @@ from lentur.waitlist.models import WaitlistStatus
 
 # The capacity of the largest QR code, in characters.
 MAX_CODE_LENGTH = 7089
+# Wide enough for any phone's clock, however wrong.
+MIN_SCAN_TIME = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_SCAN_TIME = datetime(2200, 1, 1, tzinfo=UTC)
 
 
 class CheckInRequest(ApiModel):
     code: StorableText = Field(max_length=MAX_CODE_LENGTH)
     session_id: Identifier
-    scanned_at: AwareDatetime = Field(description="A future time is clamped to now.")
+    scanned_at: AwareDatetime = Field(ge=MIN_SCAN_TIME, le=MAX_SCAN_TIME, description="A future time is clamped to now.")
     scan_id: Identifier = Field(description="Random. A replay returns the first result.")
 
 

@@ -78,7 +78,7 @@ async def test_trainer_cannot_check_in_to_another_trainers_class(
 @pytest.mark.parametrize(
     ("scanned_at", "expected"),
     [
-        (datetime.min.replace(tzinfo=UTC), "too_early"),
+        (datetime(1970, 1, 1, tzinfo=UTC), "too_early"),
         (OPENING_TIME - ONE_SECOND, "too_early"),
         (OPENING_TIME, "checked_in"),
         (CLASS_END, "checked_in"),
@@ -95,13 +95,13 @@ async def test_window_is_tested_against_the_scan_time(
 
 
 async def test_future_scan_time_is_clamped_to_now(scan, booking, reload_row):
-    await scan(scanned_at=datetime.max.replace(tzinfo=UTC))
+    await scan(scanned_at=datetime(2100, 1, 1, tzinfo=UTC))
 
     assert START_TIME <= (await reload_row(booking)).checked_in_at <= get_current_time()
 
 
 @pytest.mark.parametrize(
-    "fields", [{"scannedAt": "2027-01-11T08:00:00"}, {"code": "a\0b"}, {"scanId": ""}]
+    "fields", [{"scannedAt": "2027-01-11T08:00:00"}, {"scannedAt": "0001-01-01T00:00:00+14:00"}, {"scannedAt": "9999-12-31T23:59:59-12:00"}, {"code": "a\0b"}, {"scanId": ""}]
 )
 async def test_invalid_request_answers_422(scan, fields):
     assert (await scan(**fields)).status_code == 422

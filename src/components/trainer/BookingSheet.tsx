@@ -13,7 +13,7 @@ type Props = Ticket & { onClose: () => void }
 
 /** What a trainer can do for one booking without its ticket. */
 export default function BookingSheet({ onClose, ...ticket }: Props): ReactElement {
-  const { t } = useTranslation()
+  const { t } = useTranslation('trainer')
   const [isPaying, setIsPaying] = useState(false)
   return (
     <Sheet onClose={onClose} title={ticket.booking.name} visible>
@@ -25,7 +25,7 @@ export default function BookingSheet({ onClose, ...ticket }: Props): ReactElemen
       ) : (
         <BookingActions {...ticket} onDone={onClose} onRecordPayment={() => setIsPaying(true)} />
       )}
-      <Button label={t('actions.cancel')} onPress={onClose} small variant="text" />
+      <Button label={t('booking.dismiss')} onPress={onClose} small variant="text" />
     </Sheet>
   )
 }
