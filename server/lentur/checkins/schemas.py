@@ -21,7 +21,9 @@ MAX_SCAN_TIME = datetime(2200, 1, 1, tzinfo=UTC)
 class CheckInRequest(ApiModel):
     code: StorableText = Field(max_length=MAX_CODE_LENGTH)
     session_id: Identifier
-    scanned_at: AwareDatetime = Field(ge=MIN_SCAN_TIME, le=MAX_SCAN_TIME, description="A future time is clamped to now.")
+    scanned_at: AwareDatetime = Field(
+        ge=MIN_SCAN_TIME, le=MAX_SCAN_TIME, description="A future time is clamped to now."
+    )
     scan_id: Identifier = Field(description="Random. A replay returns the first result.")
 
 

@@ -101,7 +101,14 @@ async def test_future_scan_time_is_clamped_to_now(scan, booking, reload_row):
 
 
 @pytest.mark.parametrize(
-    "fields", [{"scannedAt": "2027-01-11T08:00:00"}, {"scannedAt": "0001-01-01T00:00:00+14:00"}, {"scannedAt": "9999-12-31T23:59:59-12:00"}, {"code": "a\0b"}, {"scanId": ""}]
+    "fields",
+    [
+        {"scannedAt": "2027-01-11T08:00:00"},
+        {"scannedAt": "0001-01-01T00:00:00+14:00"},
+        {"scannedAt": "9999-12-31T23:59:59-12:00"},
+        {"code": "a\0b"},
+        {"scanId": ""},
+    ],
 )
 async def test_invalid_request_answers_422(scan, fields):
     assert (await scan(**fields)).status_code == 422
