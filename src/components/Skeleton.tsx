@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { colors, radius, sizes, spacing } from '../global/theme'
+import { colors, listRow, radius, sizes, spacing } from '../global/theme'
 
 type Props = { hasAvatar?: boolean; rowCount?: number }
 
@@ -31,16 +31,7 @@ const styles = StyleSheet.create({
   firstLine: { height: 12, width: '42%' },
   lines: { flex: 1, gap: spacing.sm },
   list: { flexShrink: 1, overflow: 'hidden' },
-  row: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.lg,
-  },
+  row: { ...listRow, backgroundColor: colors.surface, paddingVertical: spacing.lg },
   secondLine: { height: 16, width: '75%' },
   tag: { height: 22, width: 64 },
   thirdLine: { height: 12, width: '60%' },

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native'
+import type { TextStyle, ViewStyle } from 'react-native'
 
 export const colors = {
   primary: '#111111',
@@ -81,6 +81,16 @@ export const sizes = {
   titleRow: 60,
   touchTarget: 44,
 } as const
+
+/** A full-width list row with a separator. Each list adds its vertical padding. */
+export const listRow = {
+  alignItems: 'center',
+  borderBottomColor: colors.border,
+  borderBottomWidth: 1,
+  flexDirection: 'row',
+  gap: spacing.md,
+  paddingHorizontal: spacing.gutter,
+} as const satisfies ViewStyle
 
 /** Largest font scale of text in bars and fixed-size controls. Content text has no limit. */
 export const COMPACT_FONT_SCALE = 1.3

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors, spacing } from '../../global/theme'
+import { listRow, spacing } from '../../global/theme'
 
 type Props = { children: ReactNode; control?: ReactNode }
 
@@ -16,14 +16,5 @@ export default function OptionRow({ children, control }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
-  row: {
-    alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    minHeight: 71,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-  },
+  row: { ...listRow, minHeight: 71, paddingVertical: spacing.md },
 })

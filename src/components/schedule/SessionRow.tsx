@@ -6,7 +6,7 @@ import { formatTimeRange } from '../../global/dates'
 import { formatMoney } from '../../global/money'
 import { getAvailability, getFirstName, isClosed } from '../../global/sessions'
 import { joinParts } from '../../global/text'
-import { colors, spacing } from '../../global/theme'
+import { colors, listRow, spacing } from '../../global/theme'
 import useIsNarrow from '../../hooks/useIsNarrow'
 import Avatar from '../Avatar'
 import Text from '../Text'
@@ -52,14 +52,6 @@ export default function SessionRow({ now, onPress, session, timezone }: Props): 
 const styles = StyleSheet.create({
   dimmed: { backgroundColor: colors.background },
   offer: { alignItems: 'flex-end', gap: spacing.sm, maxWidth: '50%' },
-  row: {
-    alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 14,
-  },
+  row: { ...listRow, paddingVertical: 14 },
   summary: { flex: 1 },
 })
