@@ -8,7 +8,7 @@
 {% call ui.page_header("Member cards") %}
   {{ ui.link_button("Sell a card", "/admin/member-cards/new", "plus") }}
 {% endcall %}
-{{ forms.search("Search member cards", query, "Name, phone, email or reference") }}
+{{ forms.search("Search member cards", query, "Name, phone or email") }}
 {% set links = [] %}
 {% for label, value in [("All", none), ("Pending", "pending"), ("Active", "active"), ("Expired", "expired"), ("Refunded", "refunded")] %}
   {% set _ = links.append((label, build_current_url(status=value, cursor=none), status == value)) %}
