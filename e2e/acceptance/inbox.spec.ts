@@ -107,11 +107,12 @@ test('inbox: a chat of 2,000 messages pages back, and renders only the visible r
   const messages = getText(phone, /^Message \d+$/)
   await expect(getText(phone, 'Message 2000').last()).toBeInViewport()
 
+  // The list is inverted, so a positive delta moves towards earlier messages.
   await phone.page.mouse.move(195, 400)
   await expect
     .poll(
       async () => {
-        await phone.page.mouse.wheel(0, -3000)
+        await phone.page.mouse.wheel(0, 3000)
         const numbers = (await messages.allTextContents()).map((text) => Number(text.split(' ')[1]))
         return Math.min(...numbers)
       },

@@ -70,6 +70,7 @@ test('back office: privacy', async ({ page, server }) => {
   await page.goto('/admin/privacy')
   await captureBackOffice(page, 'privacy')
   await followLink(page, 'Review')
+  await expect(page.getByRole('heading', { name: 'Ana Putri' })).toBeVisible()
   await captureBackOffice(page, 'privacy-review')
 
   await server.createMemberCard({ ownerEmail: 'budi@example.com', ownerName: 'Budi Santoso' })

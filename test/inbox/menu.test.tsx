@@ -17,6 +17,18 @@ async function renderMenu(requestedAt = null) {
   return app
 }
 
+async function eraseClient() {
+  server.onPost('/devices').reply(201, { deviceToken: 'new-token' })
+  server
+    .onGet('/threads')
+    .reply(({ headers }) =>
+      headers.Authorization.includes(DEVICE_TOKEN) ? [410, buildError('client_erased')] : [200, []],
+    )
+
+  await emitInboxChange()
+  await waitForIdle()
+}
+
 test('the menu calls the studio', async () => {
   const { services } = await renderMenu()
 
@@ -71,16 +83,19 @@ test('an open request can be withdrawn', async () => {
 test('client_erased clears the messages and the draft from the phone', async () => {
   await renderChat([buildText('About your back')])
   await fillField('Message', 'My back')
-  server.onPost('/devices').reply(201, { deviceToken: 'new-token' })
-  server
-    .onGet('/threads')
-    .reply(({ headers }) =>
-      headers.Authorization.includes(DEVICE_TOKEN) ? [410, buildError('client_erased')] : [200, []],
-    )
 
-  await emitInboxChange()
-  await waitForIdle()
+  await eraseClient()
 
   expect(screen.queryByText('About your back')).toBeNull()
   expect(await AsyncStorage.getItem('persist:inbox')).not.toContain('back')
+})
+
+test('an erased phone carries on as a new client', async () => {
+  await renderChat([buildText('About your back')])
+
+  await eraseClient()
+  await pressControl('Back')
+  await pressControl('Tickets', 'tab')
+
+  expect(screen.getByText('No bookings yet')).toBeOnTheScreen()
 })

@@ -92,6 +92,11 @@ export async function renderChat(messages: MessageResponse[] = [], unreadCount =
 /** Sends the live event that follows a change of a thread. */
 export async function emitInboxChange() {
   const socket = FakeWebSocket.instances.at(-1)
-  act(() => socket.emitMessage({ changes: [{ topic: 'inbox' }], type: 'changes' }))
+  act(() =>
+    socket.emitMessage({
+      changes: [{ day: null, studioId: null, topic: 'inbox' }],
+      type: 'changes',
+    }),
+  )
   await waitForIdle()
 }
