@@ -11,7 +11,7 @@ from lentur.delivery import failures
 from lentur.privacy.deletion_requests import list_open_deletion_requests
 from lentur.reports.today import get_setup_progress, summarize_today
 from lentur.studios.service import list_active_studios
-from lentur.timetable.availability import list_classes_without_trainer
+from lentur.timetable.suspension import list_classes_without_trainer
 
 MAX_LISTED_DELIVERY_COUNT = 5
 

@@ -10,9 +10,9 @@ from lentur.schedule.announcements import publish_class_change
 from lentur.schedule.models import CancellationReason, ClassSession
 from lentur.schedule.service import require_not_ended
 from lentur.timetable.announcements import TrainerNotice, notify_trainers
-from lentur.timetable.availability import filter_scheduled_classes, set_cancellation
 from lentur.timetable.impact import Impact, measure_cancellation, require_confirmation
 from lentur.timetable.locking import Scope, lock_selection
+from lentur.timetable.suspension import filter_scheduled_classes, set_cancellation
 
 
 async def cancel_classes(

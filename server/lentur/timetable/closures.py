@@ -11,12 +11,13 @@ from lentur.schedule.service import lock_classes
 from lentur.studios.models import Studio
 from lentur.studios.service import get_studio
 from lentur.timetable.announcements import TrainerNotice, notify_trainers
-from lentur.timetable.availability import list_closures, schedule_where_possible
+from lentur.timetable.availability import list_closures
 from lentur.timetable.cancellation import cancel_locked_classes
 from lentur.timetable.drafts import require_last_day_in_range, require_start_in_range
 from lentur.timetable.errors import ClosureNotFoundError, StudioClosedError
 from lentur.timetable.impact import Impact
 from lentur.timetable.locking import lock_timetable
+from lentur.timetable.suspension import IS_SCHEDULED_OR_SUSPENDED, schedule_where_possible
 
 MAX_CLOSURE_DAY_COUNT = 92
 
@@ -75,7 +76,7 @@ async def lock_closure_classes(
             ClassSession.starts_at > get_current_time(),
             ClassSession.starts_at >= get_day_start(closure.first_day, studio.zone),
             ClassSession.starts_at < get_day_end(closure.last_day, studio.zone),
-            ClassSession.cancellation_reason.is_distinct_from(CancellationReason.ADMIN),
+            IS_SCHEDULED_OR_SUSPENDED,
         )
     )
     classes = await lock_classes(session, class_ids.all())

@@ -15,11 +15,8 @@ from lentur.studios.models import Studio
 from lentur.timetable.announcements import TrainerNotice, notify_trainers
 from lentur.timetable.availability import (
     filter_closed_classes,
-    filter_scheduled_classes,
     get_assignable_trainer,
     require_available,
-    schedule_where_possible,
-    set_cancellation,
 )
 from lentur.timetable.drafts import (
     ClassDraft,
@@ -29,6 +26,11 @@ from lentur.timetable.drafts import (
     require_start_in_range,
 )
 from lentur.timetable.locking import lock_timetable
+from lentur.timetable.suspension import (
+    filter_scheduled_classes,
+    schedule_where_possible,
+    set_cancellation,
+)
 from lentur.tokens import generate_id
 
 SERIES_HORIZON = timedelta(weeks=8)

@@ -13,13 +13,7 @@ from lentur.schedule.announcements import publish_class_change
 from lentur.schedule.models import CancellationReason, ClassSession, ClassStatus, SeriesRule
 from lentur.schedule.service import require_not_ended, require_not_started, require_scheduled
 from lentur.timetable.announcements import TrainerNotice, notify_trainers
-from lentur.timetable.availability import (
-    filter_scheduled_classes,
-    get_assignable_trainer,
-    require_available,
-    schedule_where_possible,
-    set_cancellation,
-)
+from lentur.timetable.availability import get_assignable_trainer, require_available
 from lentur.timetable.drafts import (
     TEMPLATE_FIELD_NAMES,
     ClassDraft,
@@ -34,6 +28,11 @@ from lentur.timetable.errors import (
 )
 from lentur.timetable.impact import measure_impact, require_confirmation
 from lentur.timetable.locking import Scope, Selection, lock_selection
+from lentur.timetable.suspension import (
+    filter_scheduled_classes,
+    schedule_where_possible,
+    set_cancellation,
+)
 
 MAX_SERIES_SHIFT = timedelta(days=6)
 START_FIELD_NAMES = {"day", "start_time"}

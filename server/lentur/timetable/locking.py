@@ -7,8 +7,9 @@ from dataclasses import dataclass
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lentur.schedule.models import CancellationReason, ClassSession, SeriesRule
+from lentur.schedule.models import ClassSession, SeriesRule
 from lentur.schedule.service import CLASSES, get_class, lock_classes
+from lentur.timetable.suspension import IS_SCHEDULED_OR_SUSPENDED
 
 TIMETABLE_LOCK_KEY = 7_100_001
 
@@ -66,7 +67,7 @@ async def select_classes(session: AsyncSession, class_id: str, scope: Scope) -> 
             ClassSession.rule_id.in_([rule.id for rule in rules]),
             ClassSession.id != anchor.id,
             ClassSession.starts_at >= anchor.starts_at,
-            ClassSession.cancellation_reason.is_distinct_from(CancellationReason.ADMIN),
+            IS_SCHEDULED_OR_SUSPENDED,
         ).order_by(ClassSession.starts_at)
     )
     return Selection(anchor, [anchor, *later_classes], rules)

@@ -11,19 +11,16 @@ from lentur.auth.accounts import disable_account, update_account
 from lentur.auth.models import Account, Role
 from lentur.clock import get_current_time
 from lentur.errors import DomainError
-from lentur.schedule.models import CancellationReason, ClassSession, ClassStatus
+from lentur.schedule.models import ClassSession, ClassStatus
 from lentur.schedule.service import CLASSES
 from lentur.studios.management import StudioDetails, set_studio_details
 from lentur.studios.models import Studio
 from lentur.timetable.drafts import MAX_DURATION_MIN
 from lentur.timetable.locking import lock_timetable
+from lentur.timetable.suspension import IS_SCHEDULED_OR_SUSPENDED
 
 MAX_LISTED_CLASS_COUNT = 10
 IS_SCHEDULED = ClassSession.status == ClassStatus.SCHEDULED
-# A suspended class can be restored, so its start still matters.
-IS_SCHEDULED_OR_SUSPENDED = ClassSession.cancellation_reason.is_distinct_from(
-    CancellationReason.ADMIN
-)
 
 
 class UpcomingClassesError(DomainError):
@@ -76,6 +73,7 @@ async def require_no_upcoming_class(
 
 async def update_studio(session: AsyncSession, studio: Studio, details: StudioDetails) -> None:
     if details.timezone != studio.timezone:
+        # A suspended class can be restored, so its start still matters.
         await require_no_upcoming_class(
             session, IS_SCHEDULED_OR_SUSPENDED, ClassSession.studio_id == studio.id
         )

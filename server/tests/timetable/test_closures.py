@@ -6,9 +6,9 @@ from sqlalchemy import select
 from lentur.bookings.models import BookingStatus
 from lentur.schedule.models import Closure
 from lentur.timetable import errors
-from lentur.timetable.availability import list_classes_without_trainer
 from lentur.timetable.closures import reopen_studio
 from lentur.timetable.locking import Scope
+from lentur.timetable.suspension import list_classes_without_trainer
 
 CLOSED_DAY = date(2027, 1, 21)
 LAST_DAY = date(2027, 1, 28)

@@ -4,9 +4,9 @@ from sqlalchemy import update
 
 from lentur.auth.models import Account
 from lentur.schedule.models import ClassSession
-from lentur.timetable.availability import list_classes_without_trainer
 from lentur.timetable.editing import assign_substitute
 from lentur.timetable.locking import Scope
+from lentur.timetable.suspension import list_classes_without_trainer
 from lentur.timetable.tasks import extend_series
 
 # The series ends on 11 March at first. Two weeks later the job adds this day.

@@ -12,10 +12,10 @@ from lentur.back_office.schedule.summary import summarize_class
 from lentur.back_office.schedule.week import build_week_url
 from lentur.schedule.service import has_ended
 from lentur.schemas import Identifier
-from lentur.timetable.availability import filter_scheduled_classes
 from lentur.timetable.cancellation import cancel_classes
 from lentur.timetable.impact import Impact, measure_cancellation
 from lentur.timetable.locking import Scope, list_series_rules, select_classes
+from lentur.timetable.suspension import filter_scheduled_classes
 
 router = APIRouter()
 

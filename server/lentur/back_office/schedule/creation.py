@@ -12,8 +12,9 @@ from lentur.back_office.studio_selection import SelectedStudio
 from lentur.clock import get_current_date
 from lentur.schemas import CalendarDate
 from lentur.studios.models import Studio
-from lentur.timetable.availability import filter_scheduled_classes, list_assignable_trainers
+from lentur.timetable.availability import list_assignable_trainers
 from lentur.timetable.creation import create_class, create_series
+from lentur.timetable.suspension import filter_scheduled_classes
 
 router = APIRouter()
 

@@ -15,11 +15,8 @@ from lentur.schedule.models import CancellationReason, ClassSession, Closure
 from lentur.schedule.service import list_classes
 from lentur.schemas import CalendarDate
 from lentur.studios.models import Studio
-from lentur.timetable.availability import (
-    list_assignable_trainers,
-    list_classes_without_trainer,
-    list_closures,
-)
+from lentur.timetable.availability import list_assignable_trainers, list_closures
+from lentur.timetable.suspension import list_classes_without_trainer
 
 WEEK_PATH = "/admin/schedule"
 
