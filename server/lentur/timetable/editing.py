@@ -14,6 +14,7 @@ from lentur.schedule.models import CancellationReason, ClassSession, ClassStatus
 from lentur.schedule.service import require_not_ended, require_not_started, require_scheduled
 from lentur.timetable.announcements import TrainerNotice, notify_trainers
 from lentur.timetable.availability import get_assignable_trainer, require_available
+from lentur.timetable.check_ins import revert_early_check_ins
 from lentur.timetable.drafts import (
     TEMPLATE_FIELD_NAMES,
     ClassDraft,
@@ -129,6 +130,7 @@ async def apply_edit(
     )
     require_confirmation(impact, confirmed_client_count)
 
+    await revert_early_check_ins(session, filter_changed_classes(START_FIELD_NAMES))
     await announce_class_edits(
         session,
         scheduled_classes,
