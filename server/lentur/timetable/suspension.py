@@ -8,6 +8,7 @@ from lentur.clock import get_current_time
 from lentur.schedule.announcements import publish_class_change
 from lentur.schedule.models import CancellationReason, ClassSession, ClassStatus
 from lentur.schedule.service import CLASSES
+from lentur.studios.models import Studio
 from lentur.timetable.availability import (
     filter_closed_classes,
     find_overlapping_class,
@@ -53,11 +54,12 @@ async def schedule_where_possible(
 
 
 async def list_classes_without_trainer(session: AsyncSession) -> Sequence[ClassSession]:
-    """Return the upcoming classes of all studios that are suspended until a trainer is chosen."""
+    """Return the upcoming classes of active studios that are suspended and need a trainer."""
     classes = await session.scalars(
         CLASSES.where(
             ClassSession.cancellation_reason == CancellationReason.TRAINER_UNAVAILABLE,
             ClassSession.starts_at > get_current_time(),
+            ClassSession.studio.has(Studio.active),
         ).order_by(ClassSession.starts_at)
     )
     return classes.all()

@@ -125,3 +125,13 @@ async def test_class_without_a_trainer_needs_attention(desk, factory):
     )
 
     assert "1 class needs another trainer" in await get_today_text(desk)
+
+
+async def test_class_of_a_deactivated_studio_needs_no_trainer(desk, factory):
+    await factory.create_class(
+        studio_id=(await factory.create_studio(active=False)).id,
+        status=ClassStatus.CANCELLED,
+        cancellation_reason=CancellationReason.TRAINER_UNAVAILABLE,
+    )
+
+    assert "needs another trainer" not in await get_today_text(desk)
