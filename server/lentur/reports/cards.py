@@ -31,7 +31,7 @@ class UnspentCredits:
     package_name: str
     card_count: int
     credit_count: int
-    # The credits at the price per credit that their cards cost.
+    # The credits at their cards' price per credit, and at most each card's price.
     amount: int
 
 
@@ -62,7 +62,8 @@ async def list_card_sales(session: AsyncSession, period: Period) -> list[CardSal
 async def list_unspent_credits(session: AsyncSession) -> list[UnspentCredits]:
     """Return today's balance for all studios, since a card works at each of them."""
     credit_count = func.sum(MemberCard.credits_left)
-    amount = func.sum(MemberCard.price * MemberCard.credits_left / MemberCard.credits)
+    paid_credit_count = func.least(MemberCard.credits_left, MemberCard.credits)
+    amount = func.sum(MemberCard.price * paid_credit_count / MemberCard.credits)
     rows = await session.execute(
         select(MemberCard.name, func.count(), credit_count, cast(amount, RupiahType))
         .where(

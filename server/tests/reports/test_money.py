@@ -77,6 +77,14 @@ async def test_unspent_credits_are_valued_at_their_cards_price(history, factory,
     assert balances == [UnspentCredits("Flex 5", card_count=1, credit_count=3, amount=390_000)]
 
 
+async def test_added_credits_are_worth_no_more_than_the_cards_price(history, factory):
+    await factory.create_member_card(None, credits_left=2)
+
+    balances = (await history.build_report()).unspent_credits
+
+    assert balances == [UnspentCredits("Flex 5", card_count=1, credit_count=7, amount=650_000)]
+
+
 async def test_expired_and_refunded_cards_hold_no_unspent_credits(history, factory):
     await factory.create_member_card(None, expires_at=history.build_time())
     await factory.create_member_card(None, status=CardStatus.REFUNDED)
