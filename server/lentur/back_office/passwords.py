@@ -68,9 +68,13 @@ async def request_password_link(
 @router.api_route("/password/{token}", methods=FORM_METHODS)
 async def choose_password(page: PublicPage, token: str) -> Response:
     try:
-        account = await get_link_account(page.session, token)
+        return await process_password_form(page, token)
     except PasswordLinkNotFoundError:
         return render_template(page.request, "sign_in/expired_link.html", {}, HTTPStatus.NOT_FOUND)
+
+
+async def process_password_form(page: PublicPage, token: str) -> Response:
+    account = await get_link_account(page.session, token)
     form = await page.load_form(NewPasswordForm)
     if page.validate_submission(form):
         async with page.catch_domain_errors(PASSWORD_ERROR_TEXTS, form):

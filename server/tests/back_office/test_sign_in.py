@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -102,6 +103,16 @@ async def test_password_link_works_once(visitor, desk, request_link):
     await visitor.submit(link, NEW_PASSWORD_FIELDS)
 
     assert "This link no longer works" in get_page_text(await visitor.get(link))
+
+
+async def test_link_used_by_a_concurrent_submission_is_explained(visitor, desk, request_link):
+    link = await request_link(desk.account)
+    fields = NEW_PASSWORD_FIELDS | {"csrf_token": await visitor.get_csrf_token()}
+
+    responses = await asyncio.gather(*(visitor.post(link, data=fields) for _ in range(2)))
+
+    [refusal] = [response for response in responses if response.status_code == 404]
+    assert "This link no longer works" in get_page_text(refusal)
 
 
 async def test_password_link_expires(visitor, desk, request_link, clock):
