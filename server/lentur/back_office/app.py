@@ -60,7 +60,7 @@ def create_back_office(runtime: Runtime) -> FastAPI:
         path="/admin",
         https_only=settings.public_url.scheme == "https",
     )
-    app.add_middleware(SecurityHeadersMiddleware, public_url=settings.build_public_url("/"))
+    app.add_middleware(SecurityHeadersMiddleware)
 
     for router in PUBLIC_ROUTERS:
         app.include_router(router, dependencies=REQUEST_CHECKS)
