@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from lentur import formatting
 from lentur.back_office.labels import CLASS_TYPE_LABELS, PAYMENT_METHOD_LABELS, ROLE_LABELS
+from lentur.clock import get_current_date, get_current_time
 
 
 def format_amount(amount: int) -> str:
@@ -36,14 +37,14 @@ def format_clock_time(moment: datetime, zone: ZoneInfo) -> str:
 def format_datetime(moment: datetime, zone: ZoneInfo) -> str:
     """Return "Mon 11 Jan, 07:00 WITA", with the year unless it is the current one."""
     year = moment.astimezone(zone).year
-    if year == datetime.now(zone).year:
+    if year == get_current_date(zone).year:
         return formatting.format_datetime(moment, zone)
     return f"{format_day(moment, zone)} {year}, {formatting.format_time(moment, zone)}"
 
 
 def format_zone(zone: ZoneInfo) -> str:
     """Return "WITA"."""
-    return f"{datetime.now(zone):%Z}"
+    return f"{get_current_time().astimezone(zone):%Z}"
 
 
 def format_count(count: int, singular: str, plural: str | None = None) -> str:

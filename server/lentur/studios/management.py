@@ -74,15 +74,15 @@ async def save_service(
     session: AsyncSession, service: Service, *, name: str, unit_price: int
 ) -> None:
     """Insert or update `service`. Bookings keep the name and price that they were made with."""
-    namesake_id = await session.scalar(
+    duplicate_id = await session.scalar(
         select(Service.id).where(
             Service.studio_id == service.studio_id,
             func.lower(Service.name) == func.lower(name),
             Service.id != service.id,
         )
     )
-    if namesake_id is not None:
-        raise DuplicateNameError(f"Service {namesake_id} of the same studio has this name")
+    if duplicate_id is not None:
+        raise DuplicateNameError(f"Service {duplicate_id} of the same studio has this name")
     service.name = name
     service.unit_price = unit_price
     session.add(service)

@@ -70,8 +70,8 @@ async def test_other_studios_classes_are_left_out(history, factory):
 
 
 async def test_trainers_with_one_name_are_counted_apart(history, factory):
-    namesake = await factory.create_account(name=history.trainer.name)
-    for trainer in (history.trainer, history.trainer, namesake):
+    other_trainer = await factory.create_account(name=history.trainer.name)
+    for trainer in (history.trainer, history.trainer, other_trainer):
         await history.create_class(trainer_id=trainer.id)
 
     by_trainer = (await history.build_report()).classes.by_trainer

@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter, Response
 
+from lentur.back_office.bookings.details import build_booking_path
 from lentur.back_office.bookings.error_texts import ERROR_TEXTS
 from lentur.back_office.bookings.forms import (
     NO_CARD,
@@ -84,7 +85,7 @@ async def book_at_desk(page: AdminPage, class_id: Identifier) -> Response:
         if not is_card_choice_pending:
             async with page.catch_domain_errors(ERROR_TEXTS, form):
                 booking = await submit_desk_booking(page.session, request, idempotency_key)
-                return page.redirect(f"/admin/bookings/{booking.id}", f"{booking.name} is booked.")
+                return page.redirect(build_booking_path(booking), f"{booking.name} is booked.")
     return await page.render(
         "bookings/new.html",
         form=form,

@@ -1,6 +1,7 @@
 {# The frame of a signed-in page. A page sets `section`, and fills `title` and `content`. #}
 {% extends "document.html" %}
 {% import "macros/ui.html" as ui with context %}
+{% import "macros/forms.html" as forms with context %}
 
 {% block body %}
 <a class="skip-link" href="#content">Skip to content</a>
@@ -28,7 +29,7 @@
     {% endfor %}
   </ul>
   <form class="sidebar-footer" method="post" action="/admin/sign-out">
-    <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
+    {{ forms.csrf_input() }}
     <p><strong>{{ admin.name }}</strong> {{ admin.role | role }}</p>
     <button class="sidebar-link">{{ icon("log-out") }} Sign out</button>
   </form>
