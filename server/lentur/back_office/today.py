@@ -9,7 +9,8 @@ from lentur.cards.lookup import count_cards_awaiting_payment
 from lentur.clock import get_current_date
 from lentur.delivery import failures
 from lentur.privacy.deletion_requests import list_open_deletion_requests
-from lentur.reports.today import get_setup_progress, summarize_today
+from lentur.reports.setup_progress import get_setup_progress
+from lentur.reports.today import summarize_today
 from lentur.studios.service import list_active_studios
 from lentur.timetable.suspension import list_classes_without_trainer
 

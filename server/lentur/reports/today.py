@@ -1,20 +1,18 @@
-"""The state of the studios today, and of a new installation's set-up."""
+"""The classes, attendance and revenue of a studio's current day."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lentur.auth.models import Account, Role
 from lentur.bookings.desk import Attendance, list_class_bookings, summarize_attendance
 from lentur.clock import get_current_date
 from lentur.reports.period import Period
 from lentur.reports.revenue import RevenueReport, build_revenue_report
 from lentur.schedule.models import ClassSession
 from lentur.schedule.service import list_classes
-from lentur.studios.models import Service, Studio
+from lentur.studios.models import Studio
 
 
 @dataclass(frozen=True)
@@ -24,14 +22,6 @@ class StudioDay:
     classes: Sequence[tuple[ClassSession, Attendance]]
     attendance: Attendance
     revenue: RevenueReport
-
-
-@dataclass(frozen=True)
-class SetupProgress:
-    has_studio: bool
-    has_service: bool
-    has_trainer: bool
-    has_class: bool
 
 
 async def summarize_today(session: AsyncSession, studio: Studio) -> StudioDay:
@@ -50,15 +40,3 @@ async def summarize_today(session: AsyncSession, studio: Studio) -> StudioDay:
         ),
         revenue=await build_revenue_report(session, Period(studio, day, day)),
     )
-
-
-async def get_setup_progress(session: AsyncSession) -> SetupProgress:
-    result = await session.execute(
-        select(
-            exists().where(Studio.active),
-            exists().where(Service.active),
-            exists().where(Account.role == Role.TRAINER, Account.active),
-            exists().select_from(ClassSession),
-        )
-    )
-    return SetupProgress(*result.one())
