@@ -21,7 +21,7 @@ async def serve_events(websocket: WebSocket, audiences: Collection[str], *, is_s
     """Send the events of `audiences`. While Redis is down, close so that the client polls."""
     hub: LiveHub = websocket.state.live_hub
     if not hub.is_disconnected.is_set():
-        with hub.subscribe(audiences) as subscriber:
+        with hub.open_subscription(audiences) as subscriber:
             async with asyncio.TaskGroup() as group:
                 tasks = [
                     group.create_task(send_changes(websocket, subscriber)),

@@ -54,7 +54,7 @@ class LiveHub:
         self.is_disconnected.set()
 
     @contextmanager
-    def subscribe(self, audiences: Collection[str]) -> Iterator[Subscriber]:
+    def open_subscription(self, audiences: Collection[str]) -> Iterator[Subscriber]:
         subscriber = Subscriber()
         for audience in audiences:
             self.subscribers_by_audience[audience].add(subscriber)

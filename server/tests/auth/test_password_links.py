@@ -37,17 +37,17 @@ def read_last_token(list_emails):
 
 
 @pytest.fixture
-def invite(runtime, trainer, read_last_token):
-    async def invite_trainer():
+def invite_trainer(runtime, trainer, read_last_token):
+    async def send_and_read_token():
         async with runtime.open_transaction() as session:
             await send_invitation(session, runtime.settings, trainer)
         return await read_last_token()
 
-    return invite_trainer
+    return send_and_read_token
 
 
 @pytest.fixture
-def redeem(runtime):
+def redeem_link(runtime):
     async def redeem_token(token, password=NEW_PASSWORD):
         async with runtime.open_transaction() as session:
             return await redeem_password_link(session, token, password)
@@ -60,92 +60,94 @@ def request_reset(api, trainer):
     return lambda email=trainer.email: api.post("/auth/password-reset", json={"email": email})
 
 
-async def test_invitation_link_sets_the_password(invite, redeem, log_in):
-    await redeem(await invite())
+async def test_invitation_link_sets_the_password(invite_trainer, redeem_link, log_in):
+    await redeem_link(await invite_trainer())
 
     assert (await log_in(password=NEW_PASSWORD)).status_code == 200
 
 
-async def test_link_is_stored_hashed(invite, fetch_all):
-    token = await invite()
+async def test_link_is_stored_hashed(invite_trainer, fetch_all):
+    token = await invite_trainer()
 
     assert await fetch_all(select(PasswordLink.token_hash)) == [hash_token(token)]
 
 
-async def test_link_works_once(invite, redeem):
-    token = await invite()
-    await redeem(token)
+async def test_link_works_once(invite_trainer, redeem_link):
+    token = await invite_trainer()
+    await redeem_link(token)
 
     with pytest.raises(PasswordLinkNotFoundError):
-        await redeem(token)
+        await redeem_link(token)
 
 
-async def test_concurrent_submissions_use_a_link_once(invite, redeem):
-    token = await invite()
+async def test_concurrent_submissions_use_a_link_once(invite_trainer, redeem_link):
+    token = await invite_trainer()
 
-    results = await asyncio.gather(*[redeem(token) for _ in range(5)], return_exceptions=True)
+    results = await asyncio.gather(*[redeem_link(token) for _ in range(5)], return_exceptions=True)
 
     assert sum(isinstance(result, Account) for result in results) == 1
 
 
-async def test_invalid_password_leaves_the_link_usable(invite, redeem, trainer):
-    token = await invite()
+async def test_invalid_password_leaves_the_link_usable(invite_trainer, redeem_link, trainer):
+    token = await invite_trainer()
     with pytest.raises(InvalidPasswordError):
-        await redeem(token, "short")
+        await redeem_link(token, "short")
 
-    assert (await redeem(token)).id == trainer.id
+    assert (await redeem_link(token)).id == trainer.id
 
 
-async def test_invitation_expires(invite, redeem, clock):
-    token = await invite()
+async def test_invitation_expires(invite_trainer, redeem_link, clock):
+    token = await invite_trainer()
     clock.shift(INVITATION_LIFETIME)
 
     with pytest.raises(PasswordLinkNotFoundError):
-        await redeem(token)
+        await redeem_link(token)
 
 
-async def test_new_invitation_replaces_the_earlier_one(invite, redeem):
-    token = await invite()
-    await invite()
+async def test_new_invitation_replaces_the_earlier_one(invite_trainer, redeem_link):
+    token = await invite_trainer()
+    await invite_trainer()
 
     with pytest.raises(PasswordLinkNotFoundError):
-        await redeem(token)
+        await redeem_link(token)
 
 
-async def test_changing_the_email_ends_its_links(invite, redeem, trainer, change_account):
-    token = await invite()
+async def test_changing_the_email_ends_its_links(
+    invite_trainer, redeem_link, trainer, change_account
+):
+    token = await invite_trainer()
     await change_account(
         update_account, trainer, role=trainer.role, name=trainer.name, email="new@example.com"
     )
 
     with pytest.raises(PasswordLinkNotFoundError):
-        await redeem(token)
+        await redeem_link(token)
 
 
-async def test_reset_link_sets_the_password(request_reset, read_last_token, redeem, log_in):
+async def test_reset_link_sets_the_password(request_reset, read_last_token, redeem_link, log_in):
     await request_reset()
 
-    await redeem(await read_last_token())
+    await redeem_link(await read_last_token())
 
     assert (await log_in(password=NEW_PASSWORD)).status_code == 200
 
 
-async def test_reset_link_expires(request_reset, read_last_token, redeem, clock):
+async def test_reset_link_expires(request_reset, read_last_token, redeem_link, clock):
     await request_reset()
     clock.shift(RESET_LIFETIME)
 
     with pytest.raises(PasswordLinkNotFoundError):
-        await redeem(await read_last_token())
+        await redeem_link(await read_last_token())
 
 
 async def test_second_request_leaves_the_first_link_valid(
-    request_reset, read_last_token, redeem, trainer
+    request_reset, read_last_token, redeem_link, trainer
 ):
     await request_reset()
     token = await read_last_token()
     await request_reset()
 
-    assert (await redeem(token)).id == trainer.id
+    assert (await redeem_link(token)).id == trainer.id
 
 
 async def test_unknown_email_gets_the_same_answers(request_reset):
@@ -177,8 +179,8 @@ async def test_app_resets_no_admin_password(request_reset, factory, list_emails)
 
 
 @pytest.mark.parametrize("language", Language)
-async def test_each_email_holds_its_link(invite, request_reset, list_emails, language):
-    await invite()
+async def test_each_email_holds_its_link(invite_trainer, request_reset, list_emails, language):
+    await invite_trainer()
     await request_reset()
 
     rows = await list_emails()
@@ -189,8 +191,10 @@ async def test_each_email_holds_its_link(invite, request_reset, list_emails, lan
     ] == [True, True]
 
 
-async def test_job_deletes_only_expired_links(runtime, invite, request_reset, clock, fetch_all):
-    token = await invite()
+async def test_job_deletes_only_expired_links(
+    runtime, invite_trainer, request_reset, clock, fetch_all
+):
+    token = await invite_trainer()
     await request_reset()
     clock.shift(RESET_LIFETIME + timedelta(minutes=1))
 

@@ -24,30 +24,30 @@ def path(booking):
 
 
 @pytest.fixture
-async def checked_in(desk, path, class_session, clock):
+async def check_in_response(desk, path, class_session, clock):
     clock.move_to(class_session.starts_at)
     return await desk.submit(f"{path}/check-in?origin=class")
 
 
-async def test_desk_checks_a_booking_in(checked_in, booking, reload_row):
+async def test_desk_checks_a_booking_in(check_in_response, booking, reload_row):
     assert (await reload_row(booking)).status is BookingStatus.CHECKED_IN
 
 
-async def test_check_in_returns_to_the_class_page(checked_in, class_session):
-    assert get_location(checked_in) == f"/admin/classes/{class_session.id}"
+async def test_check_in_returns_to_the_class_page(check_in_response, class_session):
+    assert get_location(check_in_response) == f"/admin/classes/{class_session.id}"
 
 
 async def test_early_check_in_is_explained(desk, path):
     assert "opens an hour before" in get_page_text(await desk.submit(f"{path}/check-in"))
 
 
-async def test_check_in_is_undone(desk, checked_in, path, booking, reload_row):
+async def test_check_in_is_undone(desk, check_in_response, path, booking, reload_row):
     await desk.submit(f"{path}/undo-check-in")
 
     assert (await reload_row(booking)).status is BookingStatus.CONFIRMED
 
 
-async def test_checked_in_booking_is_not_cancelled(desk, checked_in, path):
+async def test_checked_in_booking_is_not_cancelled(desk, check_in_response, path):
     assert "Undo the check-in first" in get_page_text(await desk.submit(f"{path}/cancel"))
 
 

@@ -26,7 +26,7 @@ async def class_session(factory):
     return await factory.create_class(capacity=3)
 
 
-def book(desk, class_session, **fields):
+def submit_booking(desk, class_session, **fields):
     return desk.submit(f"/admin/classes/{class_session.id}/book", BOOKING_FIELDS | fields)
 
 
@@ -37,22 +37,26 @@ async def get_class_text(desk, class_session):
 async def test_desk_books_with_extras_and_no_email(desk, factory, class_session, fetch_all):
     mat = await factory.create_service(class_session.studio_id)
 
-    await book(desk, class_session, party_size="2", guest_names="Budi", **{f"extra_{mat.id}": "2"})
+    await submit_booking(
+        desk, class_session, party_size="2", guest_names="Budi", **{f"extra_{mat.id}": "2"}
+    )
 
     [booking] = await fetch_all(select(Booking))
     assert (booking.total, booking.guest_names, booking.email) == (340_000, ["Budi"], None)
 
 
 async def test_double_submit_books_once(desk, class_session, fetch_all):
-    responses = await asyncio.gather(book(desk, class_session), book(desk, class_session))
+    responses = await asyncio.gather(
+        submit_booking(desk, class_session), submit_booking(desk, class_session)
+    )
 
     [booking] = await fetch_all(select(Booking))
     assert {get_location(response) for response in responses} == {f"/admin/bookings/{booking.id}"}
 
 
 async def test_reused_form_books_the_next_client(desk, class_session, fetch_all):
-    await book(desk, class_session)
-    await book(desk, class_session, name="Budi Santoso")
+    await submit_booking(desk, class_session)
+    await submit_booking(desk, class_session, name="Budi Santoso")
 
     assert len(await fetch_all(select(Booking))) == 2
 
@@ -64,13 +68,13 @@ async def test_each_form_has_its_own_idempotency_key(desk, class_session):
 
 
 async def test_party_that_does_not_fit_is_explained(desk, class_session):
-    response = await book(desk, class_session, party_size="4")
+    response = await submit_booking(desk, class_session, party_size="4")
 
     assert get_field_error(response, "party_size") == "This class only has room for 3."
 
 
 async def test_more_guests_than_people_is_explained(desk, class_session):
-    response = await book(desk, class_session, guest_names="Budi\r\nCitra")
+    response = await submit_booking(desk, class_session, guest_names="Budi\r\nCitra")
 
     assert get_field_error(response, "guest_names") == "There are more names than people."
 
@@ -78,7 +82,7 @@ async def test_more_guests_than_people_is_explained(desk, class_session):
 async def test_more_extras_than_people_is_explained(desk, factory, class_session):
     field_name = f"extra_{(await factory.create_service(class_session.studio_id)).id}"
 
-    response = await book(desk, class_session, **{field_name: "2"})
+    response = await submit_booking(desk, class_session, **{field_name: "2"})
 
     assert get_field_error(response, field_name) == "At most one for each person."
 
@@ -86,13 +90,13 @@ async def test_more_extras_than_people_is_explained(desk, factory, class_session
 async def test_walk_in_is_booked_during_the_class(desk, class_session, clock):
     clock.move_to(class_session.starts_at + timedelta(minutes=10))
 
-    assert "Ana Putri is booked" in get_page_text(await book(desk, class_session))
+    assert "Ana Putri is booked" in get_page_text(await submit_booking(desk, class_session))
 
 
 async def test_ended_class_cannot_be_booked(desk, class_session, clock):
     clock.move_to(class_session.ends_at)
 
-    assert "This class has ended" in get_page_text(await book(desk, class_session))
+    assert "This class has ended" in get_page_text(await submit_booking(desk, class_session))
 
 
 @pytest.mark.parametrize("fields", [{}, {"phone": "+61412345678", "email": "ANA@example.com"}])
@@ -101,7 +105,7 @@ async def test_card_of_the_phone_or_email_is_offered_first(
 ):
     await factory.create_member_card(None)
 
-    response = await book(desk, class_session, **fields)
+    response = await submit_booking(desk, class_session, **fields)
 
     assert "Flex 5 of Ana Putri, 5 credits left" in get_page_text(response)
     assert await fetch_all(select(Booking)) == []
@@ -110,7 +114,7 @@ async def test_card_of_the_phone_or_email_is_offered_first(
 async def test_chosen_card_pays(desk, factory, class_session, reload_row):
     card = await factory.create_member_card(None)
 
-    await book(desk, class_session, member_card_id=card.id)
+    await submit_booking(desk, class_session, member_card_id=card.id)
 
     assert (await reload_row(card)).credits_left == 4
 
@@ -119,9 +123,9 @@ async def test_double_submit_with_the_last_credit_books_once(
     desk, factory, class_session, fetch_all
 ):
     card = await factory.create_member_card(None, credits=1)
-    await book(desk, class_session, member_card_id=card.id)
+    await submit_booking(desk, class_session, member_card_id=card.id)
 
-    response = await book(desk, class_session, member_card_id=card.id)
+    response = await submit_booking(desk, class_session, member_card_id=card.id)
 
     [booking] = await fetch_all(select(Booking))
     assert get_location(response) == f"/admin/bookings/{booking.id}"
@@ -130,7 +134,7 @@ async def test_double_submit_with_the_last_credit_books_once(
 async def test_offered_card_can_be_declined(desk, factory, class_session, fetch_all):
     await factory.create_member_card(None)
 
-    await book(desk, class_session, member_card_id="none")
+    await submit_booking(desk, class_session, member_card_id="none")
 
     assert await fetch_all(select(Booking.total)) == [150_000]
 
@@ -138,7 +142,7 @@ async def test_offered_card_can_be_declined(desk, factory, class_session, fetch_
 async def test_card_of_another_client_is_not_spent(desk, factory, class_session, reload_row):
     card = await factory.create_member_card(None)
 
-    await book(desk, class_session, phone="+61412345678", member_card_id=card.id)
+    await submit_booking(desk, class_session, phone="+61412345678", member_card_id=card.id)
 
     assert (await reload_row(card)).credits_left == 5
 
@@ -146,7 +150,7 @@ async def test_card_of_another_client_is_not_spent(desk, factory, class_session,
 async def test_card_that_does_not_cover_the_class_is_not_offered(desk, factory, class_session):
     await factory.create_member_card(None, covered_class_types=[ClassType.PRIVATE])
 
-    assert "Ana Putri is booked" in get_page_text(await book(desk, class_session))
+    assert "Ana Putri is booked" in get_page_text(await submit_booking(desk, class_session))
 
 
 async def test_admin_in_jakarta_books_a_class_in_bali_time(desk, factory, fetch_all):
@@ -154,7 +158,7 @@ async def test_admin_in_jakarta_books_a_class_in_bali_time(desk, factory, fetch_
     await desk.get(f"/admin/schedule?studio={jakarta.id}")
     bali_class = await factory.create_class(starts_at=datetime(2027, 1, 11, 23, tzinfo=UTC))
 
-    response = await book(desk, bali_class, email="ana@example.com")
+    response = await submit_booking(desk, bali_class, email="ana@example.com")
 
     rows = {(row.kind, row.channel): row for row in await fetch_all(select(Notification))}
     push = rows["trainer_new_booking", Channel.PUSH]

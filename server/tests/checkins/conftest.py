@@ -34,7 +34,7 @@ async def other_headers(runtime, factory):
 
 
 @pytest.fixture
-def scan(api, booking, headers):
+def scan_ticket(api, booking, headers):
     """Scan `booking` for its class. Keyword arguments replace fields of the request."""
 
     async def send_scan(headers=headers, scanned_at=None, **fields):
@@ -51,7 +51,7 @@ def scan(api, booking, headers):
 
 
 @pytest.fixture
-def get_classes(api, headers):
+def list_roster_classes(api, headers):
     async def fetch_classes(**params):
         return (await api.get("/trainer/roster", params=params, headers=headers)).json()["classes"]
 

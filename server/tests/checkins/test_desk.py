@@ -10,7 +10,7 @@ async def admin(factory):
 
 
 @pytest.fixture
-def check_in(runtime, admin):
+def check_in_booking(runtime, admin):
     async def run_check_in(booking):
         async with runtime.open_transaction() as session:
             return await check_in_at_desk(session, admin, booking.id)
@@ -18,31 +18,31 @@ def check_in(runtime, admin):
     return run_check_in
 
 
-async def test_desk_check_in_records_the_admin(check_in, admin, booking, reload_row):
-    await check_in(booking)
+async def test_desk_check_in_records_the_admin(check_in_booking, admin, booking, reload_row):
+    await check_in_booking(booking)
 
     assert (await reload_row(booking)).checked_in_by_id == admin.id
 
 
-async def test_window_applies_to_the_desk(check_in, factory):
+async def test_window_applies_to_the_desk(check_in_booking, factory):
     later_booking = await factory.create_booking((await factory.create_class()).id)
 
-    assert (await check_in(later_booking)).result == "too_early"
+    assert (await check_in_booking(later_booking)).result == "too_early"
 
 
-async def test_ticket_can_be_scanned_after_an_undo_at_the_desk(runtime, scan, booking):
-    await scan()
+async def test_ticket_can_be_scanned_after_an_undo_at_the_desk(runtime, scan_ticket, booking):
+    await scan_ticket()
     async with runtime.open_transaction() as session:
         await undo_check_in_at_desk(session, booking.id)
 
-    assert (await scan()).json()["result"] == "checked_in"
+    assert (await scan_ticket()).json()["result"] == "checked_in"
 
 
 async def test_trainer_can_undo_a_desk_check_in(
-    api, check_in, booking, headers, get_classes, reload_row
+    api, check_in_booking, booking, headers, list_roster_classes, reload_row
 ):
-    await check_in(booking)
-    scan_id = (await get_classes())[0]["bookings"][0]["scanId"]
+    await check_in_booking(booking)
+    scan_id = (await list_roster_classes())[0]["bookings"][0]["scanId"]
 
     await api.post(f"/checkins/{scan_id}/undo", headers=headers)
 

@@ -7,7 +7,7 @@ from lentur.payments.models import Payment
 
 
 @pytest.fixture
-def pay(api, booking, headers):
+def post_payment(api, booking, headers):
     async def send_payment(headers=headers, **fields):
         body = {"amount": 100_000, "method": "qris", "expectedAmountDue": 450_000, **fields}
         return await api.post(
@@ -17,32 +17,32 @@ def pay(api, booking, headers):
     return send_payment
 
 
-async def test_payment_lowers_the_amount_due(pay):
-    assert (await pay()).json() == {"amountDue": 350_000}
+async def test_payment_lowers_the_amount_due(post_payment):
+    assert (await post_payment()).json() == {"amountDue": 350_000}
 
 
-async def test_payment_records_the_method_and_the_trainer(pay, class_session, fetch_all):
-    await pay()
+async def test_payment_records_the_method_and_the_trainer(post_payment, class_session, fetch_all):
+    await post_payment()
 
     [payment] = await fetch_all(select(Payment))
 
     assert (payment.method, payment.taken_by_id) == ("qris", class_session.trainer_id)
 
 
-async def test_concurrent_repeats_are_recorded_once(pay):
-    responses = await asyncio.gather(pay(), pay(), pay())
+async def test_concurrent_repeats_are_recorded_once(post_payment):
+    responses = await asyncio.gather(post_payment(), post_payment(), post_payment())
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 
-async def test_amount_above_the_amount_due_is_refused(pay):
-    assert (await pay(amount=450_001)).json()["code"] == "payment_exceeds_amount_due"
+async def test_amount_above_the_amount_due_is_refused(post_payment):
+    assert (await post_payment(amount=450_001)).json()["code"] == "payment_exceeds_amount_due"
 
 
 @pytest.mark.parametrize("fields", [{"amount": -50_000}, {"amount": 0}, {"method": "app_store"}])
-async def test_refund_zero_and_store_method_are_refused(pay, fields):
-    assert (await pay(**fields)).status_code == 422
+async def test_refund_zero_and_store_method_are_refused(post_payment, fields):
+    assert (await post_payment(**fields)).status_code == 422
 
 
-async def test_another_trainer_cannot_record_a_payment(pay, other_headers):
-    assert (await pay(other_headers)).status_code == 404
+async def test_another_trainer_cannot_record_a_payment(post_payment, other_headers):
+    assert (await post_payment(other_headers)).status_code == 404
