@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from lentur.clock import get_current_time
 from lentur.tokens import generate_id
@@ -73,19 +72,3 @@ def live_events(runtime, monkeypatch):
 
     monkeypatch.setattr(runtime.dispatcher, "dispatch_effects", record_effects)
     return events
-
-
-@pytest.fixture
-def count_statements(runtime):
-    async def count_statements_of(request):
-        statements = []
-
-        def record_statement(connection, cursor, statement, *arguments):
-            statements.append(statement)
-
-        event.listen(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
-        await request
-        event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
-        return len(statements)
-
-    return count_statements_of

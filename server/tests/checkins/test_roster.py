@@ -4,6 +4,7 @@ import pytest
 
 from dev.factory import CONTACT
 from tests.checkins.conftest import CLASS_START
+from tests.statements import record_statements
 
 
 @pytest.fixture
@@ -151,11 +152,15 @@ async def test_waitlist_is_listed_in_order(api, factory, add_class, list_roster_
 
 @pytest.mark.usefixtures("booking")
 async def test_statement_count_is_independent_of_the_row_count(
-    factory, add_class, list_roster_classes, count_statements
+    factory, add_class, list_roster_classes, runtime
 ):
-    expected_count = await count_statements(list_roster_classes())
+    with record_statements(runtime) as initial_statements:
+        await list_roster_classes()
     for day_count in range(1, 5):
         added = await add_class(CLASS_START + timedelta(days=day_count))
         await factory.create_booking(added.id)
 
-    assert await count_statements(list_roster_classes()) == expected_count
+    with record_statements(runtime) as statements:
+        await list_roster_classes()
+
+    assert len(statements) == len(initial_statements)

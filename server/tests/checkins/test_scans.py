@@ -7,6 +7,7 @@ from lentur.clock import get_current_time
 from tests.auth.support import create_trainer_headers
 from tests.checkins.conftest import CLASS_START
 from tests.conftest import START_TIME
+from tests.statements import record_statements
 
 OPENING_TIME = CLASS_START - timedelta(minutes=60)
 CLASS_END = CLASS_START + timedelta(minutes=60)
@@ -169,5 +170,8 @@ async def test_check_in_refreshes_the_ticket_and_the_roster(
     assert live_events == {(booking.device_id, "bookings"), (class_session.trainer_id, "roster")}
 
 
-async def test_check_in_takes_four_statements(scan_ticket, count_statements):
-    assert await count_statements(scan_ticket()) == 4
+async def test_check_in_takes_four_statements(runtime, scan_ticket):
+    with record_statements(runtime) as statements:
+        await scan_ticket()
+
+    assert len(statements) == 4

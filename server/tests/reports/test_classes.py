@@ -1,11 +1,11 @@
 from datetime import date
 
 import pytest
-from sqlalchemy import event
 
 from lentur.bookings.models import BookingStatus, CancelledBy
 from lentur.reports.period import InvalidPeriodError
 from lentur.schedule.models import ClassStatus
+from tests.statements import record_statements
 
 
 async def test_occupancy_is_booked_people_over_spots_of_each_title(history):
@@ -89,13 +89,8 @@ async def test_period_outside_1_to_366_days_is_refused(history, last_day):
 async def test_report_takes_four_queries_whatever_the_row_count(history, runtime, payment_count):
     for _ in range(payment_count):
         await history.create_payment(150_000)
-    statements = []
 
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    event.listen(runtime.engine.sync_engine, "before_cursor_execute", record_statement, named=True)
-    await history.build_report()
-    event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
+    with record_statements(runtime) as statements:
+        await history.build_report()
 
     assert len(statements) == 4
