@@ -13,7 +13,6 @@ from redis import RedisError
 from lentur.errors import RateLimitedError
 from lentur.settings import Settings
 
-REDIS_TIMEOUT_SECONDS = 0.5
 # A booking is counted under the lock of its class, so each must not wait for a hung Redis.
 REDIS_RETRY_INTERVAL_SECONDS = 5
 
@@ -31,8 +30,8 @@ class RateLimiter:
             f"async+{settings.redis_url}",
             implementation="redispy",
             key_prefix=f"{settings.redis_key_prefix}:limits",
-            socket_timeout=REDIS_TIMEOUT_SECONDS,
-            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_timeout=settings.redis_timeout_seconds,
+            socket_connect_timeout=settings.redis_timeout_seconds,
         )
         self.shared_counter = FixedWindowRateLimiter(storage)
         self.local_counter = FixedWindowRateLimiter(MemoryStorage())

@@ -11,7 +11,7 @@ from lentur.adapters import Adapters
 from lentur.after_commit import get_effects
 from lentur.database import create_engine
 from lentur.dispatcher import Dispatcher
-from lentur.rate_limits import REDIS_TIMEOUT_SECONDS, RateLimiter
+from lentur.rate_limits import RateLimiter
 from lentur.settings import Settings
 
 POOL_TIMEOUT_SECONDS = 10
@@ -37,8 +37,8 @@ class Runtime:
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self.redis: Redis = Redis.from_url(
             str(settings.redis_url),
-            socket_timeout=REDIS_TIMEOUT_SECONDS,
-            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_timeout=settings.redis_timeout_seconds,
+            socket_connect_timeout=settings.redis_timeout_seconds,
         )
         self.dispatcher = Dispatcher(settings, self.redis)
         self.rate_limiter = RateLimiter(settings)

@@ -36,6 +36,8 @@ async def shared_app(database_url):
     settings = DevSettings(
         database_url=database_url,
         redis_key_prefix=get_database_name(database_url),
+        # On a busy machine, the default would split a count between Redis and memory.
+        redis_timeout_seconds=30,
         public_url="http://testserver",
     )
     app = create_app(settings, Adapters())
