@@ -73,6 +73,8 @@ def build_error_response(
 ) -> JSONResponse:
     body = ErrorResponse.model_validate({"code": code, "message": message, **details})
     response = JSONResponse(body.model_dump(by_alias=True, exclude_none=True), status_code)
+    # A 410 is cacheable by default, and would be replayed to the phone's next device token.
+    response.headers["Cache-Control"] = "no-store"
     if body.retry_after_sec is not None:
         response.headers["Retry-After"] = str(body.retry_after_sec)
     if status_code == HTTPStatus.UNAUTHORIZED:

@@ -13,6 +13,10 @@ async def test_unknown_path_has_an_error_code(api):
     assert get_refusal(await api.get("/unknown")) == (404, "not_found")
 
 
+async def test_error_is_never_cached(api):
+    assert (await api.get("/unknown")).headers["Cache-Control"] == "no-store"
+
+
 async def test_oversized_body_has_an_error_code(api):
     response = await api.post("/devices", json={"deviceId": "x" * MAX_BODY_BYTES})
 
