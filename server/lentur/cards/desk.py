@@ -8,7 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lentur.after_commit import LiveTopic, notify_device
 from lentur.auth.models import Account
 from lentur.cards.credits import CARD_ZONE, apply_ledger_entry, lock_member_card
-from lentur.cards.errors import CardChangeRefusedError, CardNotFoundError
+from lentur.cards.errors import (
+    BalanceChangedError,
+    CardNotFoundError,
+    CardNotPaidError,
+    ExpiryInPastError,
+    ExpiryUnchangedError,
+    InsufficientCreditsError,
+)
 from lentur.cards.models import CardStatus, LedgerEntry, LedgerReason, MemberCard
 from lentur.cards.purchases import start_purchase
 from lentur.cards.schemas import PurchaseRequest
@@ -83,7 +90,10 @@ async def adjust_credits(
     require_paid(card)
     require_unchanged_balance(card, expected_credits_left)
     if card.credits_left + credit_change < 0:
-        raise CardChangeRefusedError(f"The card has only {card.credits_left} left to remove")
+        raise InsufficientCreditsError(
+            f"credit_change {credit_change} exceeds credits_left {card.credits_left}",
+            credits_left=card.credits_left,
+        )
     entry = LedgerEntry(
         credit_change=credit_change, reason=LedgerReason.ADJUSTMENT, admin_id=admin.id, note=note
     )
@@ -98,10 +108,10 @@ async def change_expiry(
     card = await lock_member_card(session, card_id)
     require_paid(card)
     if last_valid_day < get_current_date(CARD_ZONE):
-        raise CardChangeRefusedError("The last valid day cannot be in the past")
+        raise ExpiryInPastError(f"last_valid_day {last_valid_day} is in the past")
     expires_at = get_day_end(last_valid_day, CARD_ZONE)
     if expires_at == card.expires_at:
-        raise CardChangeRefusedError("That is already the card's last valid day")
+        raise ExpiryUnchangedError(f"last_valid_day is already {last_valid_day}")
     card.expires_at = expires_at
     card.status = CardStatus.ACTIVE
     entry = LedgerEntry(
@@ -117,11 +127,12 @@ async def change_expiry(
 
 def require_paid(card: MemberCard) -> None:
     if card.status in (CardStatus.PENDING, CardStatus.REFUNDED):
-        raise CardChangeRefusedError(f"This card is {card.status}, so it cannot be changed")
+        raise CardNotPaidError(f"Member card {card.id} is {card.status}")
 
 
 def require_unchanged_balance(card: MemberCard, expected_credits_left: int) -> None:
     if card.credits_left != expected_credits_left:
-        raise CardChangeRefusedError(
-            f"The balance changed to {card.credits_left} meanwhile. Check it and try again"
+        raise BalanceChangedError(
+            f"credits_left is {card.credits_left}, not the expected {expected_credits_left}",
+            credits_left=card.credits_left,
         )

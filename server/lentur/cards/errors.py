@@ -31,7 +31,23 @@ class StoreBillingUnavailableError(ServiceUnavailableError):
     code = "store_billing_unavailable"
 
 
-class CardChangeRefusedError(DomainError):
-    """An admin's change does not apply to the card as it is now."""
+class CardNotPaidError(DomainError):
+    """The card is pending or refunded."""
 
-    code = "card_change_refused"
+    code = "card_not_paid"
+
+
+class BalanceChangedError(DomainError):
+    code = "balance_changed"
+
+
+class InsufficientCreditsError(DomainError):
+    code = "insufficient_credits"
+
+
+class ExpiryInPastError(DomainError):
+    code = "expiry_in_past"
+
+
+class ExpiryUnchangedError(DomainError):
+    code = "expiry_unchanged"

@@ -11,7 +11,6 @@ from lentur.bookings.queries import BOOKINGS
 from lentur.bookings.upcoming import build_upcoming_filter
 from lentur.cards.credits import apply_ledger_entry, lock_member_card
 from lentur.cards.desk import DeskTransaction, require_paid, require_unchanged_balance
-from lentur.cards.errors import CardChangeRefusedError
 from lentur.cards.models import CardStatus, LedgerEntry, LedgerReason, MemberCard
 from lentur.errors import DomainError
 from lentur.payments.models import Payment
@@ -20,6 +19,10 @@ from lentur.schedule.models import ClassSession
 
 class CardInUseError(DomainError):
     code = "card_in_use"
+
+
+class RefundExceedsPriceError(DomainError):
+    code = "refund_exceeds_price"
 
 
 async def list_upcoming_card_bookings(session: AsyncSession, card_id: str) -> Sequence[Booking]:
@@ -64,7 +67,7 @@ async def refund_card(
         raise CardInUseError(f"Member card {card.id} pays for upcoming bookings {booking_ids}")
     require_unchanged_balance(card, expected_credits_left)
     if not 0 <= amount <= card.price:
-        raise CardChangeRefusedError("A refund cannot be more than the price that was paid")
+        raise RefundExceedsPriceError(f"amount {amount} is outside 0 to {card.price}")
 
     card.status = CardStatus.REFUNDED
     entry = LedgerEntry(

@@ -5,12 +5,9 @@ from fastapi import APIRouter, Response
 from lentur.back_office.fields import build_enum_choices
 from lentur.back_office.guards import OWNER_ONLY
 from lentur.back_office.labels import PAYMENT_METHOD_LABELS
+from lentur.back_office.member_cards.error_texts import ERROR_TEXTS
 from lentur.back_office.member_cards.forms import CreditsForm, ExpiryForm, OwnerForm, RefundForm
-from lentur.back_office.member_cards.responses import (
-    ERROR_TEXTS,
-    redirect_to_card,
-    render_card_page,
-)
+from lentur.back_office.member_cards.responses import redirect_to_card, render_card_page
 from lentur.back_office.pages import FORM_METHODS, AdminPage
 from lentur.back_office.studio_selection import SelectedStudio
 from lentur.cards import desk

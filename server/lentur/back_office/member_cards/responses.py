@@ -1,19 +1,9 @@
-"""The responses and error texts that the member card views share."""
+"""The responses that the member card views share."""
 
 from fastapi import Response
 
-from lentur.back_office.pages import AdminPageContext, ErrorText
+from lentur.back_office.pages import AdminPageContext
 from lentur.cards.credits import CARD_ZONE, get_last_valid_time
-from lentur.cards.errors import CardChangeRefusedError, NotAwaitingPaymentError
-from lentur.refunds.service import CardInUseError
-
-ERROR_TEXTS = {
-    CardChangeRefusedError.code: ErrorText(lambda error: f"{error.message}."),
-    CardInUseError.code: ErrorText("This card pays for upcoming bookings."),
-    NotAwaitingPaymentError.code: ErrorText(
-        "This card is not awaiting a payment at the studio, so nothing was changed."
-    ),
-}
 
 
 async def render_card_page(page: AdminPageContext, name: str, **context: object) -> Response:

@@ -3,12 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from lentur.back_office.member_cards import changes, sales
+from lentur.back_office.member_cards.error_texts import ERROR_TEXTS
 from lentur.back_office.member_cards.forms import PaymentForm
-from lentur.back_office.member_cards.responses import (
-    ERROR_TEXTS,
-    redirect_to_card,
-    render_card_page,
-)
+from lentur.back_office.member_cards.responses import redirect_to_card, render_card_page
 from lentur.back_office.pages import FORM_METHODS, AdminPage
 from lentur.back_office.studio_selection import SelectedStudio
 from lentur.cards import catalogue

@@ -4,12 +4,9 @@ from fastapi import APIRouter, Response
 from wtforms import SelectChoice
 
 from lentur.back_office.filters import format_count
+from lentur.back_office.member_cards.error_texts import ERROR_TEXTS
 from lentur.back_office.member_cards.forms import SaleForm
-from lentur.back_office.member_cards.responses import (
-    ERROR_TEXTS,
-    redirect_to_card,
-    render_card_page,
-)
+from lentur.back_office.member_cards.responses import redirect_to_card, render_card_page
 from lentur.back_office.pages import FORM_METHODS, AdminPage, ErrorText
 from lentur.back_office.studio_selection import SelectedStudio
 from lentur.cards import desk

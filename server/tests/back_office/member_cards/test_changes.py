@@ -68,7 +68,7 @@ async def test_adjustment_of_a_stale_balance_shows_the_current_one(owner, card_p
 async def test_balance_cannot_become_negative(owner, card_path):
     response = await owner.submit(f"{card_path}/credits", CREDIT_FIELDS | {"credit_change": "-6"})
 
-    assert "The card has only 5 left to remove" in get_page_text(response)
+    assert get_field_error(response, "credit_change") == "The card has only 5 left to remove."
 
 
 @pytest.mark.parametrize(("field_name", "value"), [("note", " "), ("credit_change", "0")])
@@ -98,9 +98,9 @@ async def test_double_submission_records_one_expiry_change(owner, card_path):
 async def test_expiry_cannot_be_in_the_past(owner, card_path):
     fields = EXPIRY_FIELDS | {"last_valid_day": "2027-01-10"}
 
-    assert "cannot be in the past" in get_page_text(
-        await owner.submit(f"{card_path}/expiry", fields)
-    )
+    response = await owner.submit(f"{card_path}/expiry", fields)
+
+    assert "cannot be in the past" in get_field_error(response, "last_valid_day")
 
 
 async def test_refund_suggests_the_value_of_the_unspent_credits(owner, card_path):
@@ -129,7 +129,7 @@ async def test_double_submission_records_one_negative_payment(
 async def test_refund_cannot_exceed_the_price(owner, card_path, refund_fields):
     response = await owner.submit(f"{card_path}/refund", refund_fields | {"amount": "650.001"})
 
-    assert "cannot be more than the price" in get_page_text(response)
+    assert "cannot be more than the price" in get_field_error(response, "amount")
 
 
 async def test_refunded_card_cannot_be_extended(owner, card, card_path, refund_fields, reload_row):
