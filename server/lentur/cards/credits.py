@@ -58,6 +58,10 @@ def is_valid_at(card: MemberCard, instant: datetime) -> bool:
     )
 
 
+def is_erased(card: MemberCard) -> bool:
+    return card.owner_phone is None
+
+
 def apply_ledger_entry(session: AsyncSession, card: MemberCard, entry: LedgerEntry) -> None:
     """Record `entry` on the locked `card`. Nothing else may change `credits_left`."""
     entry.member_card_id = card.id
@@ -68,6 +72,7 @@ def apply_ledger_entry(session: AsyncSession, card: MemberCard, entry: LedgerEnt
 
 def extend_for_returned_credits(card: MemberCard) -> None:
     """Keep the credits that a studio's cancellation returned usable for at least 7 days."""
-    if card.expires_at is not None and card.status is not CardStatus.REFUNDED:
-        card.expires_at = max(card.expires_at, calculate_expiry(RETURNED_CREDIT_VALID_DAYS))
-        card.status = CardStatus.ACTIVE
+    if card.expires_at is None or card.status is CardStatus.REFUNDED or is_erased(card):
+        return
+    card.expires_at = max(card.expires_at, calculate_expiry(RETURNED_CREDIT_VALID_DAYS))
+    card.status = CardStatus.ACTIVE

@@ -7,9 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.after_commit import LiveTopic, notify_device
 from lentur.auth.models import Account
-from lentur.cards.credits import CARD_ZONE, apply_ledger_entry, lock_member_card
+from lentur.cards.credits import CARD_ZONE, apply_ledger_entry, is_erased, lock_member_card
 from lentur.cards.errors import (
     BalanceChangedError,
+    CardErasedError,
     CardNotFoundError,
     CardNotPaidError,
     ExpiryInPastError,
@@ -69,6 +70,7 @@ async def correct_owner(
 ) -> None:
     """`remove_from_device` takes the card off its phone until `owner.email` restores it."""
     card = await lock_member_card(session, card_id)
+    require_not_erased(card)
     card.owner_name, card.owner_phone, card.owner_email = owner.name, owner.phone, owner.email
     notify_device(session, card.device_id, LiveTopic.CARDS)
     if remove_from_device:
@@ -88,6 +90,7 @@ async def adjust_credits(
     """`expected_credits_left` is what the admin saw, so a repeated submission is refused."""
     card = await lock_member_card(session, card_id)
     require_paid(card)
+    require_not_erased(card)
     require_unchanged_balance(card, expected_credits_left)
     if card.credits_left + credit_change < 0:
         raise InsufficientCreditsError(
@@ -107,6 +110,7 @@ async def change_expiry(
     """An expired card becomes active again. Existing bookings keep their credits."""
     card = await lock_member_card(session, card_id)
     require_paid(card)
+    require_not_erased(card)
     if last_valid_day < get_current_date(CARD_ZONE):
         raise ExpiryInPastError(f"last_valid_day {last_valid_day} is in the past")
     expires_at = get_day_end(last_valid_day, CARD_ZONE)
@@ -128,6 +132,11 @@ async def change_expiry(
 def require_paid(card: MemberCard) -> None:
     if card.status in (CardStatus.PENDING, CardStatus.REFUNDED):
         raise CardNotPaidError(f"Member card {card.id} is {card.status}")
+
+
+def require_not_erased(card: MemberCard) -> None:
+    if is_erased(card):
+        raise CardErasedError(f"The owner of member card {card.id} was erased")
 
 
 def require_unchanged_balance(card: MemberCard, expected_credits_left: int) -> None:

@@ -37,6 +37,10 @@ class CardNotPaidError(DomainError):
     code = "card_not_paid"
 
 
+class CardErasedError(DomainError):
+    code = "card_erased"
+
+
 class BalanceChangedError(DomainError):
     code = "balance_changed"
 

@@ -26,13 +26,14 @@ async def correct_card_owner(page: AdminPage, card_id: Identifier) -> Response:
     card = await get_member_card(page.session, card_id)
     form = await page.load_form(OwnerForm, card)
     if page.validate_submission(form):
-        await desk.correct_owner(
-            page.session,
-            card_id,
-            form.build_contact(),
-            remove_from_device=form.remove_from_device.data,
-        )
-        return redirect_to_card(page, card_id, "The owner's details are saved.")
+        async with page.catch_domain_errors(ERROR_TEXTS, form):
+            await desk.correct_owner(
+                page.session,
+                card_id,
+                form.build_contact(),
+                remove_from_device=form.remove_from_device.data,
+            )
+            return redirect_to_card(page, card_id, "The owner's details are saved.")
     return await render_card_page(page, "owner", card=card, form=form)
 
 

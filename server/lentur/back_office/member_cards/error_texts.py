@@ -11,6 +11,9 @@ ERROR_TEXTS = {
     errors.CardNotPaidError.code: ErrorText(
         "This card is unpaid or refunded, so it cannot be changed."
     ),
+    errors.CardErasedError.code: ErrorText(
+        "This client’s data is erased, so the card cannot be changed."
+    ),
     errors.BalanceChangedError.code: ErrorText(
         lambda error: (
             f"The balance changed to {error.details['credits_left']} meanwhile. "

@@ -3,7 +3,7 @@
 from fastapi import Response
 
 from lentur.back_office.pages import AdminPageContext
-from lentur.cards.credits import CARD_ZONE, get_last_valid_time
+from lentur.cards.credits import CARD_ZONE, get_last_valid_time, is_erased
 
 
 async def render_card_page(page: AdminPageContext, name: str, **context: object) -> Response:
@@ -11,6 +11,7 @@ async def render_card_page(page: AdminPageContext, name: str, **context: object)
         f"member_cards/{name}.html",
         card_zone=CARD_ZONE,
         get_last_valid_time=get_last_valid_time,
+        is_erased=is_erased,
         **context,
     )
 

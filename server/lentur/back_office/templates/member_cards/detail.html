@@ -9,8 +9,10 @@
 {% block content %}
 {% call ui.page_header(card.owner_name, subtitle=card.name ~ " member card", back=("Member cards", "/admin/member-cards")) %}
   {% if is_owner and is_paid %}
+  {% if not is_erased(card) %}
   {{ ui.link_button("Adjust credits", card_path ~ "/credits", "diff", "secondary") }}
   {{ ui.link_button("Change expiry", card_path ~ "/expiry", "calendar", "secondary") }}
+  {% endif %}
   {{ ui.link_button("Refund", card_path ~ "/refund", "undo-2", "secondary danger") }}
   {% endif %}
 {% endcall %}

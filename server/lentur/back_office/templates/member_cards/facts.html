@@ -10,7 +10,7 @@
     {% call ui.fact("Reference") %}<span class="caption">{{ card.payment_ref }}</span>{% endcall %}
   </dl>
 </section>
-{% if card.owner_email %}
+{% if not is_erased(card) %}
 <section class="card">
   <div class="section-header">
     <h2>Owner</h2>
