@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lentur.cards.credits import get_last_valid_time
+from lentur.cards.credits import CARD_ZONE, get_last_valid_time
 from lentur.cards.models import MemberCard
 from lentur.clock import get_current_time
 from lentur.notifications.models import Channel
@@ -25,6 +25,7 @@ def build_card_context(card: MemberCard) -> dict[str, object]:
         "card_name": card.name,
         "name": card.owner_name,
         "credits_left": card.credits_left,
+        "timezone": CARD_ZONE.key,
         "last_valid_at": card.expires_at and get_last_valid_time(card.expires_at).isoformat(),
     }
 

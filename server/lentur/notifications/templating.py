@@ -14,11 +14,9 @@ from jinja2.runtime import Context
 from lentur import formatting
 from lentur.schemas import Language
 
-DEFAULT_TIMEZONE = "Asia/Jakarta"
-
 
 def parse_local_time(context: Context, timestamp: str) -> tuple[datetime, ZoneInfo]:
-    zone = ZoneInfo(context.get("timezone", DEFAULT_TIMEZONE))
+    zone = ZoneInfo(context["timezone"])
     return datetime.fromisoformat(timestamp).astimezone(zone), zone
 
 
