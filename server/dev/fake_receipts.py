@@ -36,7 +36,6 @@ class FakeReceiptVerifier:
 
     async def get_delayed_state(self, receipt: str) -> ReceiptState:
         now = get_current_time().timestamp()
-        # A connection for each call, because every job of the worker has its own event loop.
         async with Redis.from_url(self.redis_url, decode_responses=True) as redis:
             if state := await redis.get(f"{self.key_prefix}:state:{receipt}"):
                 return ReceiptState(str(state))

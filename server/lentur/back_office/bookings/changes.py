@@ -4,10 +4,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from lentur.back_office.bookings.details import SearchQuery, build_booking_path
+from lentur.back_office.bookings.details import build_booking_path
 from lentur.back_office.bookings.error_texts import ERROR_TEXTS
 from lentur.back_office.bookings.forms import OrderForm, add_extra_fields
 from lentur.back_office.pages import FORM_METHODS, AdminPage
+from lentur.back_office.search import SearchQuery
 from lentur.back_office.studio_selection import StudioSelection
 from lentur.bookings.changes import change_booking, set_booking_card
 from lentur.bookings.models import Booking, ServiceLine

@@ -1,12 +1,13 @@
 """Finding a booking, its page, and checking it in or cancelling it."""
 
-from typing import Annotated, Literal
+from typing import Literal
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 
 from lentur.back_office.bookings.error_texts import CHECK_IN_REFUSAL_TEXTS, ERROR_TEXTS
 from lentur.back_office.bookings.forms import PaymentForm
 from lentur.back_office.pages import FORM_METHODS, AdminPage
+from lentur.back_office.search import SearchQuery
 from lentur.bookings.cancellation import cancel_booking
 from lentur.bookings.models import Booking
 from lentur.bookings.payments import list_payments
@@ -17,11 +18,8 @@ from lentur.checkins.service import check_in_at_desk, undo_check_in_at_desk
 from lentur.pagination import Cursor
 from lentur.schemas import Identifier
 
-MAX_QUERY_LENGTH = 100
-
 # The page on which a button was pressed, and to which the desk returns.
 Origin = Literal["booking", "class"]
-SearchQuery = Annotated[str, Query(alias="q", max_length=MAX_QUERY_LENGTH)]
 
 router = APIRouter(prefix="/bookings")
 

@@ -1,12 +1,11 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 
 from lentur.back_office.member_cards import changes, sales
 from lentur.back_office.member_cards.error_texts import ERROR_TEXTS
 from lentur.back_office.member_cards.forms import PaymentForm
 from lentur.back_office.member_cards.responses import redirect_to_card, render_card_page
 from lentur.back_office.pages import FORM_METHODS, AdminPage
+from lentur.back_office.search import SearchQuery
 from lentur.back_office.studio_selection import SelectedStudio
 from lentur.cards import catalogue
 from lentur.cards.desk import record_card_payment
@@ -28,7 +27,7 @@ router.include_router(changes.router)
 @router.get("")
 async def list_member_cards(
     page: AdminPage,
-    query: Annotated[str, Query(alias="q", max_length=100)] = "",
+    query: SearchQuery = "",
     status: CardStatus | None = None,
     cursor: Cursor | None = None,
 ) -> Response:
