@@ -9,7 +9,7 @@ from sqlalchemy import select
 from lentur.bookings.models import Booking
 from lentur.notifications.models import Channel, Notification
 from lentur.notifications.rendering import render_email, render_push
-from lentur.schedule.models import ClassType
+from lentur.schedule.models import CancellationReason, ClassStatus, ClassType
 from lentur.schemas import Language
 from tests.back_office.browser import get_field_error, get_input_value, get_location, get_page_text
 
@@ -215,3 +215,13 @@ async def test_waitlist_entry_is_removed(desk, class_session, waitlist_entry):
 async def test_only_an_owner_is_offered_to_edit_the_class(owner, desk, class_session):
     assert "Edit class" in await get_class_text(owner, class_session)
     assert "Edit class" not in await get_class_text(desk, class_session)
+
+
+async def test_class_without_a_trainer_can_be_edited_to_a_free_time(owner, factory):
+    suspended_class = await factory.create_class(
+        status=ClassStatus.CANCELLED, cancellation_reason=CancellationReason.TRAINER_UNAVAILABLE
+    )
+
+    response = await owner.get(f"/admin/classes/{suspended_class.id}")
+
+    assert f"/admin/schedule/classes/{suspended_class.id}/edit" in response.text

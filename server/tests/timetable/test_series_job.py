@@ -134,3 +134,14 @@ async def test_substitute_schedules_a_skipped_occurrence(timetable, substitute, 
 
     [restored_class] = await timetable.list_classes(ClassSession.id == skipped_class.id)
     assert (restored_class.status, restored_class.trainer_id) == ("scheduled", substitute.id)
+
+
+async def test_move_to_a_free_time_schedules_a_skipped_occurrence(timetable, runtime, clock):
+    await timetable.create_series()
+    await timetable.create_class(day=NEW_DAY, title="Workshop")
+    await run_job_two_weeks_later(runtime, clock)
+    [skipped_class] = await timetable.call_service(list_classes_without_trainer)
+
+    restored_class = await timetable.edit_classes(skipped_class, start_time=time(11))
+
+    assert restored_class.status == "scheduled"

@@ -19,8 +19,10 @@
   {% if not has_ended(class_session) and (is_open or class_session.is_suspended) %}
   {% set schedule_path = "/admin/schedule/classes/" ~ class_session.id %}
   {{ ui.link_button("Cancel class", schedule_path ~ "/cancel", variant="quiet danger") }}
-  {% if class_session.cancellation_reason != "closure" %}{{ ui.link_button("Substitute", schedule_path ~ "/substitute", variant="quiet") }}{% endif %}
-  {% if is_owner and is_open and not has_started(class_session) %}{{ ui.link_button("Edit class", schedule_path ~ "/edit", variant="quiet") }}{% endif %}
+  {% if class_session.cancellation_reason != "closure" %}
+  {{ ui.link_button("Substitute", schedule_path ~ "/substitute", variant="quiet") }}
+  {% if is_owner and not has_started(class_session) %}{{ ui.link_button("Edit class", schedule_path ~ "/edit", variant="quiet") }}{% endif %}
+  {% endif %}
   {% endif %}
   {% if is_open and class_session.spots_left %}{{ ui.link_button("Book a client", class_path ~ "/book", "plus") }}{% endif %}
 {% endcall %}
