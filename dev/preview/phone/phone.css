@@ -29,3 +29,8 @@ body > [style*='safe-area-inset-top'] {
     padding: 47px 0 34px !important;
   }
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
