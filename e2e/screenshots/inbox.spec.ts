@@ -142,10 +142,9 @@ describeInEachLanguage(() => {
     await phone.page.unrouteAll()
     await phone.page.route(/cursor=/, (route) => route.abort())
     await getButton(phone, t('actions.retry')).click()
-    // The list is inverted, so a positive delta moves towards earlier messages.
     await phone.page.mouse.move(195, 400)
     await expect(async () => {
-      await phone.page.mouse.wheel(0, 3000)
+      await phone.page.mouse.wheel(0, -3000)
       await expect(getText(phone, t('inbox:chat.earlierFailed'))).toBeInViewport({ timeout: 200 })
     }).toPass()
     await phone.capture('chat-earlier-failed')

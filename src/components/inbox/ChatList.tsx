@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native'
 import type { ChatRow } from '../../global/chat'
 import { colors, spacing } from '../../global/theme'
 import type { EarlierStatus } from '../../hooks/inbox/useChatHistory'
@@ -12,6 +11,7 @@ import PlaybackProvider from './PlaybackProvider'
 
 /** Within this distance of the latest message, the list follows new ones. */
 const FOLLOW_THRESHOLD = 120
+const KEEP_POSITION = { autoscrollToTopThreshold: FOLLOW_THRESHOLD, minIndexForVisible: 0 }
 
 type Props = {
   earlierStatus: EarlierStatus
@@ -20,18 +20,20 @@ type Props = {
   timezone: string
 }
 
-/** Inverted, so that the latest message stays in view when the keyboard opens. */
+/**
+ * Inverted, so that the latest message stays in view when the keyboard opens. It is a FlatList
+ * because FlashList 2.3 mismeasures an inverted list in a browser, where the acceptance tests run.
+ */
 export default function ChatList(props: Props): ReactElement {
   const { earlierStatus, onLoadEarlier, rows, timezone } = props
   const { t } = useTranslation(['inbox', 'common'])
   const now = useNow()
-  const listRef = useRef<FlashListRef<ChatRow>>(null)
-  const offsetRef = useRef(0)
+  const listRef = useRef<FlatList<ChatRow>>(null)
   const latestKey = rows[0]?.key
   const isLatestOutgoing = rows[0]?.type === 'outgoing'
 
   useEffect(() => {
-    if (isLatestOutgoing || offsetRef.current < FOLLOW_THRESHOLD) {
+    if (isLatestOutgoing) {
       listRef.current?.scrollToOffset({ animated: false, offset: 0 })
     }
   }, [isLatestOutgoing, latestKey])
@@ -53,19 +55,17 @@ export default function ChatList(props: Props): ReactElement {
 
   return (
     <PlaybackProvider>
-      <FlashList
+      <FlatList
         contentContainerStyle={styles.content}
         data={rows}
-        getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
+        initialNumToRender={12}
         inverted
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         keyExtractor={(row) => row.key}
         ListFooterComponent={earlierState}
-        onEndReached={onLoadEarlier}
-        onScroll={(event) => {
-          offsetRef.current = event.nativeEvent.contentOffset.y
-        }}
+        maintainVisibleContentPosition={KEEP_POSITION}
+        onEndReached={earlierStatus === 'failed' ? undefined : onLoadEarlier}
         ref={listRef}
         renderItem={({ item }) => (
           <View style={styles.row}>
@@ -73,6 +73,7 @@ export default function ChatList(props: Props): ReactElement {
           </View>
         )}
         tabIndex={0}
+        windowSize={3}
       />
     </PlaybackProvider>
   )

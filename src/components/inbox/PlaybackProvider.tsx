@@ -21,7 +21,7 @@ export default function PlaybackProvider({ children }: Props): ReactElement {
   return (
     <PlaybackContext value={[playback, sendEvent]}>
       {children}
-      {/* Outside the list, so that a voice message goes on when its row is recycled. */}
+      {/* Outside the list, so that a voice message goes on when its row scrolls out of view. */}
       {playback?.message.kind === 'voice' && <PlaybackPlayer key={playback.message.id} />}
     </PlaybackContext>
   )

@@ -28,7 +28,7 @@ export default function VideoMessage({ message, time }: Props): ReactElement {
   const naturalRatio = (message.width ?? 16) / (message.height ?? 9)
   const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, naturalRatio))
 
-  // The player is part of the row, so the video ends when the list recycles it.
+  // The player is part of the row, so the video ends when the list unmounts it.
   useEffect(
     () => () => sendEvent({ messageId: message.id, type: 'ended' }),
     [message.id, sendEvent],
