@@ -6,6 +6,8 @@ export type PhoneSettings = {
   /** `unreachable`: the phone reports a connection, but no request reaches the server. */
   network: 'online' | 'offline' | 'unreachable'
   language: 'en' | 'id'
+  /** `large`: a font scale of 200%. */
+  textSize: 'default' | 'large'
   pushPermission: PermissionStatus
   cameraPermission: PermissionStatus
   /** What the user selects in a system permission prompt. */
@@ -18,6 +20,7 @@ export type PhoneSettings = {
 export const DEFAULT_SETTINGS: PhoneSettings = {
   network: 'online',
   language: 'en',
+  textSize: 'default',
   pushPermission: 'undetermined',
   cameraPermission: 'undetermined',
   promptResult: 'granted',

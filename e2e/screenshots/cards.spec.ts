@@ -137,8 +137,7 @@ describeInEachLanguage(() => {
     await expect(getText(phone, t('errors.network'))).toBeVisible()
     await phone.capture('credit-history-offline')
     await phone.page.getByRole('dialog').getByText(t('actions.close')).click()
-    await getButton(phone, t('findMine')).scrollIntoViewIfNeeded()
-    await phone.capture('my-cards-past')
+    await phone.capture('my-cards-past', getText(phone, t('cards:card.tags.expired')))
   })
 
   test('cards: restore', async ({ phone, request, server }) => {

@@ -1,4 +1,4 @@
-import { type Browser, expect, type Page } from '@playwright/test'
+import { type Browser, expect, type Locator, type Page } from '@playwright/test'
 
 import type {} from '../../dev/preview/controls'
 import { DEFAULT_SETTINGS, type PhoneSettings } from '../../dev/preview/settings'
@@ -131,9 +131,10 @@ export class Phone {
   }
 
   /** Writes screenshots of the current state at both phone sizes, and checks its accessibility. */
-  capture(name: string) {
+  capture(name: string, scrollTo?: Locator) {
     return capturePage(this.page, name, {
       group: this.language,
+      scrollTo,
       sizes: [PHONE_SIZE, SMALL_PHONE_SIZE],
     })
   }

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 
 import AxeBuilder from '@axe-core/playwright'
-import { expect, type Page, type ViewportSize } from '@playwright/test'
+import { expect, type Locator, type Page, type ViewportSize } from '@playwright/test'
 
 export const PHONE_SIZE = { width: 390, height: 844 }
 export const SMALL_PHONE_SIZE = { width: 320, height: 568 }
@@ -10,26 +10,40 @@ const DESKTOP_SIZE = { width: 1280, height: 800 }
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots')
 const MAX_SCREENSHOT_ATTEMPTS = 8
+const MIN_TARGET_SIZE = 44
+const APP_CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab']
+  .map((role) => `[role=${role}]`)
+  .join()
 
 type CaptureOptions = {
   /** The subdirectory's prefix. The viewport size follows it: `en-390x844`. */
   group: string
   sizes: ViewportSize[]
   fullPage?: boolean
+  /** An element to bring to the center of its scroll view, at each size. */
+  scrollTo?: Locator
 }
 
 /** Writes `screenshots/<group>-<size>/<name>.png` and checks accessibility, at each size. */
 export async function capturePage(page: Page, name: string, options: CaptureOptions) {
-  const { group, sizes, fullPage = false } = options
+  const { group, sizes, fullPage = false, scrollTo } = options
   const originalSize = page.viewportSize()
 
   for (const size of sizes) {
     const directory = path.join(OUTPUT_DIRECTORY, `${group}-${size.width}x${size.height}`)
     await page.setViewportSize(size)
+    if (scrollTo) {
+      // The first call waits for the layout of the new size.
+      await scrollTo.scrollIntoViewIfNeeded()
+      await scrollTo.evaluate((element) => element.scrollIntoView({ block: 'center' }))
+    }
     await mkdir(directory, { recursive: true })
     await writeFile(path.join(directory, `${name}.png`), await takeStableScreenshot(page, fullPage))
     expect
       .soft(await findSeriousViolations(page), `axe violations in ${name} at width ${size.width}`)
+      .toEqual([])
+    expect
+      .soft(await findSmallTargets(page), `small targets in ${name} at width ${size.width}`)
       .toEqual([])
   }
 
@@ -60,6 +74,17 @@ async function takeStableScreenshot(page: Page, fullPage: boolean) {
     previous = current
   }
   return previous
+}
+
+function findSmallTargets(page: Page) {
+  return page.locator(APP_CONTROL_SELECTOR).evaluateAll(
+    (controls: HTMLElement[], minSize) =>
+      controls
+        .filter((control) => control.checkVisibility())
+        .filter(({ offsetHeight, offsetWidth }) => Math.min(offsetHeight, offsetWidth) < minSize)
+        .map((control) => control.ariaLabel ?? control.textContent),
+    MIN_TARGET_SIZE,
+  )
 }
 
 async function findSeriousViolations(page: Page) {

@@ -1,15 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { type ReactElement, useEffect } from 'react'
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 import {
-  AccessibilityInfo,
-  Platform,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native'
-import { colors, radius, sizes, spacing, type Tone, tones } from '../global/theme'
+  colors,
+  HEADING_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  type Tone,
+  tones,
+} from '../global/theme'
 import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
@@ -20,12 +21,11 @@ type Props = {
   /** Rounds the corners, for a banner inside the gutters. */
   inset?: boolean
   message: string
-  style?: StyleProp<ViewStyle>
   tone?: Tone
 }
 
 export default function Banner(props: Props): ReactElement {
-  const { action, icon = CircleAlert, inset, message, style, tone = 'warning' } = props
+  const { action, icon = CircleAlert, inset, message, tone = 'warning' } = props
   const { background, foreground } = tones[tone]
 
   useEffect(() => {
@@ -38,14 +38,14 @@ export default function Banner(props: Props): ReactElement {
   return (
     <View
       aria-live="polite"
-      style={[
-        styles.banner,
-        inset && styles.inset,
-        { backgroundColor: colors[background] },
-        style,
-      ]}>
+      style={[styles.banner, inset && styles.inset, { backgroundColor: colors[background] }]}>
       <Icon color={foreground} icon={icon} size={sizes.iconSmall} />
-      <Text color={foreground} role="alert" style={styles.message} variant="captionMedium">
+      <Text
+        color={foreground}
+        maxFontSizeMultiplier={HEADING_FONT_SCALE}
+        role="alert"
+        style={styles.message}
+        variant="captionMedium">
         {message}
       </Text>
       {action && (

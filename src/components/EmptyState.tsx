@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { colors, radius, spacing } from '../global/theme'
+import useIsShort from '../hooks/useIsShort'
 import Icon from './Icon'
 import Text from './Text'
-
-const MIN_REGULAR_HEIGHT = 700
 
 type Props = {
   /** Buttons that say what to do next. */
@@ -17,7 +16,7 @@ type Props = {
 
 /** Fills a scrolling parent: a `Screen` with `scroll`, or a list's `ListEmptyComponent`. */
 export default function EmptyState({ children, icon, message, title }: Props): ReactElement {
-  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT
+  const isShort = useIsShort()
   return (
     <View style={[styles.state, isShort && styles.shortState]}>
       <View style={[styles.circle, isShort && styles.shortCircle]}>
@@ -44,7 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 96,
   },
-  shortCircle: { height: 52, width: 52 },
+  shortCircle: { height: 52, marginBottom: spacing.xs, width: 52 },
   shortState: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   state: {
     alignItems: 'center',

@@ -50,7 +50,7 @@ export default function Header(props: Props): ReactElement {
             </Text>
           )}
         </View>
-        <View style={styles.actions}>{actions}</View>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
       {children ? <View style={styles.content}>{children}</View> : null}
     </View>

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
-import { type ColorName, colors } from '../global/theme'
+import { colors } from '../global/theme'
 
-type Props = { color?: ColorName; size?: number }
+type Props = { size?: number }
 
-export default function Logo({ color = 'onPrimary', size = 24 }: Props): ReactElement {
+export default function Logo({ size = 24 }: Props): ReactElement {
   return (
     <View aria-hidden>
       <Svg height={size} viewBox="0 0 32 32" width={size}>
         <Path
           d="M4 27a12 12 0 0 1 24 0"
           fill="none"
-          stroke={colors[color]}
+          stroke={colors.onPrimary}
           strokeLinecap="round"
           strokeWidth={4}
         />

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   firstLine: { height: 12, width: '42%' },
   lines: { flex: 1, gap: spacing.sm },
   list: { flexShrink: 1, overflow: 'hidden' },
-  row: { ...listRow, backgroundColor: colors.surface, paddingVertical: spacing.lg },
+  row: { ...listRow, backgroundColor: colors.surface },
   secondLine: { height: 16, width: '75%' },
   tag: { height: 22, width: 64 },
   thirdLine: { height: 12, width: '60%' },

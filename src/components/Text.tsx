@@ -1,6 +1,22 @@
 import type { ReactElement } from 'react'
 import { Text as NativeText, type TextProps } from 'react-native'
-import { type ColorName, colors, type TextVariant, typography } from '../global/theme'
+import {
+  type ColorName,
+  colors,
+  HEADING_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '../global/theme'
+
+const HEADING_VARIANTS: TextVariant[] = [
+  'button',
+  'buttonSmall',
+  'display',
+  'heading',
+  'label',
+  'tag',
+  'title',
+]
 
 type Props = TextProps & {
   align?: 'center' | 'right'
@@ -12,6 +28,7 @@ export default function Text(props: Props): ReactElement {
   const { align, color = 'primary', style, variant = 'body', ...textProps } = props
   return (
     <NativeText
+      maxFontSizeMultiplier={HEADING_VARIANTS.includes(variant) ? HEADING_FONT_SCALE : undefined}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -4,6 +4,7 @@ import { formatDay, formatTime, getEndTime, type Instant } from './dates'
 import i18n from './i18n'
 import { formatMoney } from './money'
 import { countCheckedIn, getCheckInOpeningTime, type LocalClass } from './roster'
+import { getFirstName } from './sessions'
 import { joinParts } from './text'
 
 const t = i18n.getFixedT(null, ['trainer', 'common'])
@@ -60,7 +61,7 @@ export function describeWindow(
 export function getResultTitle(outcome: ScanOutcome, { studio }: LocalClass): string {
   const { booking, checkedInAt, result } = outcome
   return t(`results.${result}`, {
-    name: booking?.name,
+    name: booking && getFirstName(booking.name),
     size: booking?.partySize,
     time: checkedInAt && formatTime(checkedInAt, studio.timezone),
   })
@@ -70,11 +71,15 @@ export function getResultDetail(outcome: ScanOutcome, rosterClass: LocalClass): 
   const { booking, cacheTime, result, scannedAt, ticket } = outcome
   const { timezone } = rosterClass.studio
   switch (result) {
-    case 'checked_in':
-      return joinParts(
+    case 'checked_in': {
+      const order = joinParts(
         ...(ticket ? listExtras(ticket.booking) : []),
         describePayment({ amountDue: 0, ...ticket?.booking, ...booking }),
       )
+      // The title has only the first name.
+      const hasLongerName = booking && booking.name !== getFirstName(booking.name)
+      return hasLongerName ? `${booking.name}\n${order}` : order
+    }
     case 'already_checked_in':
     case 'cancelled':
       return booking

@@ -82,18 +82,36 @@ export const sizes = {
   touchTarget: 44,
 } as const
 
-/** A full-width list row with a separator. Each list adds its vertical padding. */
-export const listRow = {
-  alignItems: 'center',
+export const separator = {
   borderBottomColor: colors.border,
   borderBottomWidth: 1,
-  flexDirection: 'row',
-  gap: spacing.md,
-  paddingHorizontal: spacing.gutter,
 } as const satisfies ViewStyle
 
-/** Largest font scale of text in bars and fixed-size controls. Content text has no limit. */
+/** A full-width list row. It wraps, so that a `RowContent` can take a line of its own. */
+export const listRow = {
+  ...separator,
+  alignContent: 'center',
+  alignItems: 'center',
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  gap: spacing.md,
+  paddingHorizontal: spacing.gutter,
+  paddingVertical: spacing.lg,
+} as const satisfies ViewStyle
+
+export const outlinedCard = {
+  backgroundColor: colors.surface,
+  borderColor: colors.border,
+  borderRadius: radius.card,
+  borderWidth: 1,
+  padding: spacing.lg,
+} as const satisfies ViewStyle
+
+/** Largest font scale of text in bars and fixed-size controls. Body text has no limit. */
 export const COMPACT_FONT_SCALE = 1.3
+
+/** Largest font scale of headings, buttons, tags and banners, at which a long word fits a line. */
+export const HEADING_FONT_SCALE = 1.5
 
 /** Foreground and background colors of tags, banners and toasts. */
 export const tones = {

@@ -1,6 +1,5 @@
-import Languages from 'lucide-react-native/icons/languages'
 import Store from 'lucide-react-native/icons/store'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useListStudiosQuery } from '../api/generated'
 import Button from '../components/Button'
@@ -8,7 +7,7 @@ import EmptyState from '../components/EmptyState'
 import ErrorState from '../components/ErrorState'
 import Header from '../components/Header'
 import HeaderAction from '../components/HeaderAction'
-import LanguageSheet from '../components/LanguageSheet'
+import LanguageAction from '../components/LanguageAction'
 import StudioSchedule from '../components/schedule/StudioSchedule'
 import StudioSwitcher from '../components/schedule/StudioSwitcher'
 import Screen from '../components/Screen'
@@ -25,7 +24,6 @@ export default function Schedule(): ReactElement {
   const query = useListStudiosQuery()
   const studios = useAppSelector(selectStudios)
   const selectedStudioId = useAppSelector(selectStudioId)
-  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false)
   const studio = studios.find(({ id }) => id === selectedStudioId) ?? studios[0]
 
   function renderPlaceholder(): ReactElement {
@@ -45,11 +43,7 @@ export default function Schedule(): ReactElement {
 
   const actions = (
     <>
-      <HeaderAction
-        icon={Languages}
-        label={t('common:language.title')}
-        onPress={() => setIsChoosingLanguage(true)}
-      />
+      <LanguageAction />
       <HeaderAction
         label={t('trainerSignIn')}
         onPress={() => navigation.navigate('TrainerSignIn')}
@@ -78,7 +72,6 @@ export default function Schedule(): ReactElement {
       ) : (
         renderPlaceholder()
       )}
-      <LanguageSheet onClose={() => setIsChoosingLanguage(false)} visible={isChoosingLanguage} />
     </Screen>
   )
 }

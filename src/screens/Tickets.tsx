@@ -8,6 +8,7 @@ import { useListBookingsQuery, useListWaitlistEntriesQuery } from '../api/genera
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
 import Header from '../components/Header'
+import RestoreButton from '../components/restore/RestoreButton'
 import Screen from '../components/Screen'
 import SegmentedControl from '../components/SegmentedControl'
 import Skeleton from '../components/Skeleton'
@@ -17,7 +18,6 @@ import WaitlistCard from '../components/waitlist/WaitlistCard'
 import type { TabParams } from '../global/navigation'
 import { hasEnded, hasStarted } from '../global/sessions'
 import { spacing } from '../global/theme'
-import useAppNavigation from '../hooks/useAppNavigation'
 import useNow from '../hooks/useNow'
 import usePullToRefresh from '../hooks/usePullToRefresh'
 import { useAppSelector } from '../redux/hooks'
@@ -29,7 +29,6 @@ const VIEWS = ['upcoming', 'past'] as const
 export default function Tickets(props: BottomTabScreenProps<TabParams, 'Tickets'>): ReactElement {
   const { navigation, route } = props
   const { t } = useTranslation(['tickets', 'common'])
-  const rootNavigation = useAppNavigation()
   const now = useNow()
   const tickets = useAppSelector(selectTickets)
   const entries = useAppSelector(selectWaitlistEntries).filter(
@@ -89,14 +88,7 @@ export default function Tickets(props: BottomTabScreenProps<TabParams, 'Tickets'
         key={view}
         keyExtractor={(ticket) => ticket.bookingId}
         ListEmptyComponent={isViewEmpty ? renderPlaceholder() : null}
-        ListFooterComponent={
-          <Button
-            label={t('common:findMine')}
-            onPress={() => rootNavigation.navigate('Restore')}
-            small
-            variant="text"
-          />
-        }
+        ListFooterComponent={<RestoreButton small variant="text" />}
         ListHeaderComponent={
           <>
             {shownEntries.map((entry) => (

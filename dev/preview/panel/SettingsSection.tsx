@@ -26,6 +26,7 @@ const FIELDS: { [Key in keyof PhoneSettings]: Field<Key> } = {
     options: { en: 'English', id: 'Indonesian' },
     needsRestart: true,
   },
+  textSize: { label: 'Text size', options: { default: '100%', large: '200%' }, needsRestart: true },
   pushPermission: { label: 'Push permission', options: PERMISSION_OPTIONS },
   cameraPermission: { label: 'Camera permission', options: PERMISSION_OPTIONS },
   promptResult: { label: 'Prompt answer', options: { granted: 'Allow', denied: 'Deny' } },

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { formatDay, formatTimeRange, getZoneName } from '../../global/dates'
 import { formatStudioName } from '../../global/sessions'
 import { joinParts } from '../../global/text'
-import { colors, spacing } from '../../global/theme'
+import { colors, separator, spacing } from '../../global/theme'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import Avatar from '../Avatar'
+import RowContent from '../RowContent'
 import AvailabilityTag from '../schedule/AvailabilityTag'
 import Text from '../Text'
 import type { LoadedSession } from './SessionLoader'
@@ -18,6 +20,7 @@ type Props = LoadedSession & { now: number }
 /** The class's title, time, trainer and description. Its top continues the black header. */
 export default function ClassIntro({ now, session, studio }: Props): ReactElement {
   const { t } = useTranslation(['booking', 'common', 'schedule'])
+  const isLargeText = useIsLargeText()
   const { timezone } = studio
   const day = formatDay(session.startsAt, timezone, now)
   const time = `${formatTimeRange(session, timezone)} ${getZoneName(timezone)}`
@@ -39,13 +42,13 @@ export default function ClassIntro({ now, session, studio }: Props): ReactElemen
       </View>
       <View style={styles.about}>
         <View style={styles.trainer}>
-          <Avatar name={session.trainerName} />
-          <View style={styles.trainerName}>
+          {!isLargeText && <Avatar name={session.trainerName} />}
+          <RowContent>
             <Text variant="smallMedium">{session.trainerName}</Text>
             <Text color="textSecondary" variant="caption">
               {t('trainer')}
             </Text>
-          </View>
+          </RowContent>
           <AvailabilityTag now={now} session={session} />
         </View>
         {session.description !== '' && <Text>{session.description}</Text>}
@@ -56,8 +59,7 @@ export default function ClassIntro({ now, session, studio }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   about: {
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
+    ...separator,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.lg,
@@ -70,6 +72,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: OVERSCROLL_HEIGHT,
   },
-  trainer: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  trainerName: { flex: 1 },
+  trainer: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 })

@@ -16,12 +16,12 @@ import { selectWaitlistEntry } from '../../redux/waitlist'
 import Banner from '../Banner'
 import Button from '../Button'
 import Header from '../Header'
+import OfflineBanner from '../OfflineBanner'
 import Screen from '../Screen'
 import WaitlistCard from '../waitlist/WaitlistCard'
 import ClassIntro from './ClassIntro'
 import ClassNotice from './ClassNotice'
 import ExtrasList from './ExtrasList'
-import OfflineBanner from './OfflineBanner'
 import PartySizeRow from './PartySizeRow'
 import type { LoadedSession } from './SessionLoader'
 import TotalFooter from './TotalFooter'
@@ -64,7 +64,7 @@ export default function ClassOptions({ params, session, studio, title }: Props):
 
   const footer = (isOpen || canJoinWaitlist) && (
     <>
-      <OfflineBanner inset />
+      <OfflineBanner inset message={t('offline')} />
       {conflictSpotsLeft !== undefined && (
         <Banner inset message={getSpotsLeftMessage(conflictSpotsLeft)} tone="danger" />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { listRow, spacing } from '../../global/theme'
+import RowContent from '../RowContent'
 
 type Props = { children: ReactNode; control?: ReactNode }
 
@@ -8,13 +9,12 @@ type Props = { children: ReactNode; control?: ReactNode }
 export default function OptionRow({ children, control }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.label}>{children}</View>
+      <RowContent>{children}</RowContent>
       {control}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
   row: { ...listRow, minHeight: 71, paddingVertical: spacing.md },
 })

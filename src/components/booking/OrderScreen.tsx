@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native'
 import { formatDayAndTime } from '../../global/dates'
 import { formatStudioName } from '../../global/sessions'
 import { joinParts } from '../../global/text'
-import { colors, spacing } from '../../global/theme'
+import { colors, separator, spacing } from '../../global/theme'
 import useNow from '../../hooks/useNow'
 import Banner from '../Banner'
 import Header from '../Header'
+import OfflineBanner from '../OfflineBanner'
 import Screen from '../Screen'
 import Text from '../Text'
-import OfflineBanner from './OfflineBanner'
 import type { LoadedSession } from './SessionLoader'
 
 type Props = LoadedSession & {
@@ -25,12 +25,12 @@ type Props = LoadedSession & {
 /** The frame of a form that confirms a booking, a change or a waitlist entry. */
 export default function OrderScreen(props: Props): ReactElement {
   const { children, error, footer, partySize, session, studio, title } = props
-  const { t } = useTranslation()
+  const { t } = useTranslation(['booking', 'common'])
   const now = useNow()
   const header = (
     <>
       <Header title={title} />
-      <OfflineBanner />
+      <OfflineBanner message={t('offline')} />
       {error !== undefined && <Banner message={error} tone="danger" />}
     </>
   )
@@ -42,7 +42,7 @@ export default function OrderScreen(props: Props): ReactElement {
           {joinParts(
             formatDayAndTime(session.startsAt, studio.timezone, now),
             formatStudioName(studio),
-            t('partyOf', { size: partySize }),
+            t('common:partyOf', { size: partySize }),
           )}
         </Text>
       </View>
@@ -54,9 +54,8 @@ export default function OrderScreen(props: Props): ReactElement {
 const styles = StyleSheet.create({
   form: { gap: spacing.sm, padding: spacing.gutter },
   summary: {
+    ...separator,
     backgroundColor: colors.background,
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
     paddingHorizontal: spacing.gutter,
     paddingVertical: 14,
   },

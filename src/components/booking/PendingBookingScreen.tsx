@@ -12,8 +12,8 @@ import Banner from '../Banner'
 import Button from '../Button'
 import EmptyState from '../EmptyState'
 import Header from '../Header'
+import OfflineBanner from '../OfflineBanner'
 import Screen from '../Screen'
-import OfflineBanner from './OfflineBanner'
 
 type Props = { error?: string; pending: PendingBooking }
 
@@ -26,7 +26,7 @@ export default function PendingBookingScreen({ error, pending }: Props): ReactEl
   const header = (
     <>
       <Header title={t('detailsTitle')} />
-      <OfflineBanner />
+      <OfflineBanner message={t('offline')} />
       {error !== undefined && <Banner message={error} tone="danger" />}
     </>
   )

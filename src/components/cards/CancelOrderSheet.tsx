@@ -25,7 +25,6 @@ export default function CancelOrderSheet({ card, onClose }: Props): ReactElement
       busy={isLoading}
       cancelLabel={t('cancel.keep')}
       confirmLabel={t('cancel.action')}
-      destructive
       error={error && (getRefusalMessage(getErrorCode(error)) ?? getErrorMessage(error))}
       message={t('cancel.message', { name: card.name })}
       onClose={onClose}

@@ -21,7 +21,11 @@ export default function CreditHistorySheet({ card, now, onClose }: Props): React
   const entries = query.data?.pages.flatMap((page) => page.items)
   const balance = `${card.creditsLeft} ${t('card.creditsLeft', { count: card.creditsLeft })}`
   return (
-    <Sheet onClose={onClose} title={t('history.title')} visible>
+    <Sheet
+      footer={<Button label={t('common:actions.close')} onPress={onClose} variant="outline" />}
+      onClose={onClose}
+      title={t('history.title')}
+      visible>
       <Text color="textSecondary">{joinParts(card.name, balance)}</Text>
       {!entries && !query.isError && (
         <View style={styles.skeleton}>
@@ -51,7 +55,6 @@ export default function CreditHistorySheet({ card, now, onClose }: Props): React
           variant="text"
         />
       )}
-      <Button label={t('common:actions.close')} onPress={onClose} variant="outline" />
     </Sheet>
   )
 }

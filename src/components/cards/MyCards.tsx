@@ -19,15 +19,15 @@ import { useAppSelector } from '../../redux/hooks'
 import Button from '../Button'
 import EmptyState from '../EmptyState'
 import ErrorState from '../ErrorState'
+import RestoreButton from '../restore/RestoreButton'
 import Skeleton from '../Skeleton'
+import StaleDataBanner from '../StaleDataBanner'
 import CancelOrderSheet from './CancelOrderSheet'
-import CardsBanner from './CardsBanner'
 import CreditHistorySheet from './CreditHistorySheet'
 import MemberCard from './MemberCard'
 import PastCardRow from './PastCardRow'
 import PendingPaymentNotice from './PendingPaymentNotice'
 import PurchaseNotice from './PurchaseNotice'
-import RestoreButton from './RestoreButton'
 import StudioPaymentNotice from './StudioPaymentNotice'
 
 type Props = {
@@ -66,7 +66,7 @@ export default function MyCards({ onBuy, onCorrect, onShowPackages }: Props): Re
     return (
       <EmptyState icon={CreditCard} message={t('empty.mine.message')} title={t('empty.mine.title')}>
         <Button label={t('empty.mine.action')} onPress={onShowPackages} />
-        <RestoreButton variant="text" />
+        <RestoreButton small variant="text" />
       </EmptyState>
     )
   }
@@ -106,7 +106,8 @@ export default function MyCards({ onBuy, onCorrect, onShowPackages }: Props): Re
   return (
     <View style={[styles.container, !isEmpty && styles.filledContainer]}>
       {(hasSynced || !isEmpty) && (
-        <CardsBanner
+        <StaleDataBanner
+          failureMessage={t('refreshFailed')}
           hasRefreshFailed={query.isError}
           offlineMessage={t('offline.mine')}
           onRetry={pullToRefresh.onRefresh}
@@ -118,7 +119,7 @@ export default function MyCards({ onBuy, onCorrect, onShowPackages }: Props): Re
         data={cards}
         keyExtractor={(card) => card.id}
         ListEmptyComponent={isEmpty ? renderPlaceholder() : null}
-        ListFooterComponent={isEmpty ? null : <RestoreButton variant="outline" />}
+        ListFooterComponent={isEmpty ? null : <RestoreButton small variant="outline" />}
         ListHeaderComponent={<>{notices}</>}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}

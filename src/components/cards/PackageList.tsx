@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { type CardProductResponse, useListCardProductsQuery } from '../../api/generated'
-import { colors, spacing } from '../../global/theme'
+import { listRow, spacing } from '../../global/theme'
 import useIsOnline from '../../hooks/useIsOnline'
 import usePullToRefresh from '../../hooks/usePullToRefresh'
 import { selectCardProducts } from '../../redux/cards'
@@ -12,11 +12,12 @@ import { useAppSelector } from '../../redux/hooks'
 import Button from '../Button'
 import EmptyState from '../EmptyState'
 import ErrorState from '../ErrorState'
+import RestoreButton from '../restore/RestoreButton'
+import RowContent from '../RowContent'
 import Skeleton from '../Skeleton'
+import StaleDataBanner from '../StaleDataBanner'
 import Text from '../Text'
-import CardsBanner from './CardsBanner'
 import PackageTerms from './PackageTerms'
-import RestoreButton from './RestoreButton'
 
 type Props = { onBuy: (product: CardProductResponse) => void }
 
@@ -47,12 +48,12 @@ export default function PackageList({ onBuy }: Props): ReactElement {
   function renderProduct(product: CardProductResponse): ReactElement {
     return (
       <View style={styles.row}>
-        <View style={styles.description}>
+        <RowContent style={styles.description}>
           <Text role="heading" variant="title">
             {product.name}
           </Text>
           <PackageTerms product={product} />
-        </View>
+        </RowContent>
         <Button
           aria-label={t('buyNamed', { name: product.name })}
           disabled={!isOnline}
@@ -68,7 +69,8 @@ export default function PackageList({ onBuy }: Props): ReactElement {
   return (
     <>
       {products && (
-        <CardsBanner
+        <StaleDataBanner
+          failureMessage={t('refreshFailed')}
           hasRefreshFailed={query.isError}
           offlineMessage={t('offline.packages')}
           onRetry={pullToRefresh.onRefresh}
@@ -80,7 +82,9 @@ export default function PackageList({ onBuy }: Props): ReactElement {
         data={products}
         keyExtractor={(product) => product.id}
         ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={products && <RestoreButton style={styles.restore} variant="text" />}
+        ListFooterComponent={
+          products && <RestoreButton small style={styles.restore} variant="text" />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => renderProduct(item)}
       />
@@ -90,16 +94,8 @@ export default function PackageList({ onBuy }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   buy: { minWidth: 76 },
-  description: { flex: 1, gap: 2 },
+  description: { gap: 2 },
   emptyContent: { flexGrow: 1 },
   restore: { margin: spacing.md },
-  row: {
-    alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.lg,
-  },
+  row: listRow,
 })

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { MemberCardResponse } from '../../api/generated'
 import { formatLastDay } from '../../global/cards'
-import { colors, radius, spacing } from '../../global/theme'
+import { outlinedCard, spacing } from '../../global/theme'
 import Icon from '../Icon'
 import Tag from '../Tag'
 import Text from '../Text'
@@ -38,14 +38,5 @@ export default function PastCardRow({ card, onPress, state }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   description: { flex: 1, gap: spacing.xs },
-  row: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
+  row: { ...outlinedCard, alignItems: 'center', flexDirection: 'row', gap: spacing.md },
 })

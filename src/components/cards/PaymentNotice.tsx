@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { type ColorName, colors, radius, sizes, spacing } from '../../global/theme'
+import { type ColorName, colors, outlinedCard, sizes, spacing } from '../../global/theme'
 import Button from '../Button'
 import Icon from '../Icon'
 import Text from '../Text'
@@ -57,13 +57,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   description: { flex: 1 },
   icon: { width: sizes.icon },
-  notice: {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    gap: spacing.sm,
-    padding: spacing.lg,
-  },
+  notice: { ...outlinedCard, gap: spacing.sm },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
 })

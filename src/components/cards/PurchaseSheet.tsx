@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,9 +7,10 @@ import { colors, radius, spacing } from '../../global/theme'
 import usePurchaseForm, { type PurchaseDraft } from '../../hooks/cards/usePurchaseForm'
 import useIsOnline from '../../hooks/useIsOnline'
 import Banner from '../Banner'
-import Button from '../Button'
 import Checkbox from '../form/Checkbox'
 import ContactFields from '../form/ContactFields'
+import FormActions from '../form/FormActions'
+import OfflineBanner from '../OfflineBanner'
 import Sheet from '../Sheet'
 import Tag from '../Tag'
 import Text from '../Text'
@@ -26,7 +26,7 @@ type Props = {
 export default function PurchaseSheet(props: Props): ReactElement {
   const { draft, onClose, onSubmitted, visible } = props
   const { paidRequest, product } = draft
-  const { t } = useTranslation(['cards', 'common'])
+  const { t } = useTranslation('cards')
   const isOnline = useIsOnline()
   const { choice, choices, clearError, error, form, setChoice, submit } = usePurchaseForm(
     draft,
@@ -45,17 +45,25 @@ export default function PurchaseSheet(props: Props): ReactElement {
     }
   }
 
+  const footer = (
+    <>
+      <OfflineBanner inset message={t('offline.packages')} />
+      {error !== undefined && <Banner inset message={error} tone="danger" />}
+      <FormActions
+        busy={isSubmitting}
+        disabled={!isOnline}
+        label={paidRequest ? t('purchase.resend') : paymentLabel}
+        onCancel={handleClose}
+        onPress={submit}
+      />
+    </>
+  )
+
   return (
-    <Sheet onClose={handleClose} title={product.name} visible={visible}>
+    <Sheet footer={footer} onClose={handleClose} title={product.name} visible={visible}>
       <View style={styles.summary}>
         <PackageTerms product={product} />
       </View>
-      <FormProvider {...form}>
-        <ContactFields readOnly={isSubmitting} />
-      </FormProvider>
-      <Text color="textSecondary" variant="caption">
-        {t('purchase.contactHint')}
-      </Text>
       {paidRequest ? (
         <Tag label={t('purchase.alreadyPaid')} tone="success" />
       ) : (
@@ -72,29 +80,18 @@ export default function PurchaseSheet(props: Props): ReactElement {
           ))}
         </View>
       )}
-      {!isOnline && <Banner icon={WifiOff} inset message={t('offline.packages')} />}
-      {error !== undefined && <Banner inset message={error} tone="danger" />}
-      <View>
-        <Button
-          busy={isSubmitting}
-          disabled={!isOnline}
-          label={paidRequest ? t('purchase.resend') : paymentLabel}
-          onPress={submit}
-        />
-        <Button
-          disabled={isSubmitting}
-          label={t('common:actions.cancel')}
-          onPress={handleClose}
-          small
-          variant="text"
-        />
-      </View>
+      <FormProvider {...form}>
+        <ContactFields readOnly={isSubmitting} />
+      </FormProvider>
+      <Text color="textSecondary" variant="caption">
+        {t('purchase.contactHint')}
+      </Text>
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  choices: { gap: spacing.sm, marginBottom: spacing.xs },
+  choices: { gap: spacing.sm, marginBottom: spacing.sm },
   summary: {
     backgroundColor: colors.background,
     borderRadius: radius.card,

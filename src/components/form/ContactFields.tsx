@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { buildPhoneMask } from '../../global/phone'
 import { spacing } from '../../global/theme'
 import type { Contact } from '../../global/validation'
+import EmailField from './EmailField'
 import FormField from './FormField'
 
 type Props = { readOnly?: boolean }
@@ -39,14 +40,8 @@ export default function ContactFields({ readOnly }: Props): ReactElement {
         readOnly={readOnly}
         submitBehavior="submit"
       />
-      <FormField
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
+      <EmailField
         enterKeyHint="done"
-        inputMode="email"
-        label={t('contact.email')}
-        name="email"
         placeholder={t('contact.emailPlaceholder')}
         readOnly={readOnly}
       />

@@ -11,17 +11,16 @@ type Props = {
   /** Names the value for screen readers. */
   label: string
   max: number
-  min?: number
   onChange: (value: number) => void
   value: number
 }
 
-export default function Stepper({ label, max, min = 1, onChange, value }: Props): ReactElement {
+export default function Stepper({ label, max, onChange, value }: Props): ReactElement {
   const { t } = useTranslation()
   return (
     <View aria-label={label} role="group" style={styles.stepper}>
       <IconButton
-        disabled={value <= min}
+        disabled={value <= 1}
         icon={Minus}
         label={t('stepper.decrease', { label })}
         onPress={() => onChange(value - 1)}

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { colors, radius, spacing } from '../../global/theme'
+import { colors, outlinedCard, radius, spacing } from '../../global/theme'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import Icon from '../Icon'
+import RowContent from '../RowContent'
 import Text from '../Text'
 import Touchable from '../Touchable'
 
@@ -18,6 +20,7 @@ type Props = {
 /** A bordered row that toggles as a whole. */
 export default function Switch(props: Props): ReactElement {
   const { caption, checked, disabled, icon, label, onChange } = props
+  const isLargeText = useIsLargeText()
   return (
     <Touchable
       aria-checked={checked}
@@ -25,13 +28,13 @@ export default function Switch(props: Props): ReactElement {
       onPress={() => onChange(!checked)}
       role="switch"
       style={styles.row}>
-      <Icon icon={icon} size={22} />
-      <View style={styles.text}>
+      {!isLargeText && <Icon icon={icon} size={22} />}
+      <RowContent>
         <Text variant="smallMedium">{label}</Text>
         <Text color="textSecondary" variant="caption">
           {caption}
         </Text>
-      </View>
+      </RowContent>
       <View style={[styles.track, checked && styles.checkedTrack]}>
         <View style={styles.thumb} />
       </View>
@@ -42,15 +45,12 @@ export default function Switch(props: Props): ReactElement {
 const styles = StyleSheet.create({
   checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
   row: {
+    ...outlinedCard,
     alignItems: 'center',
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    borderWidth: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.md,
-    padding: spacing.lg,
   },
-  text: { flex: 1 },
   thumb: { backgroundColor: colors.surface, borderRadius: radius.round, height: 22, width: 22 },
   track: {
     backgroundColor: colors.controlBorder,

@@ -20,6 +20,7 @@ import useCall from '../../hooks/useCall'
 import ActionRow from '../ActionRow'
 import Banner from '../Banner'
 import Button from '../Button'
+import ConfirmationActions from '../ConfirmationActions'
 import HeaderAction from '../HeaderAction'
 import Icon from '../Icon'
 import Sheet from '../Sheet'
@@ -53,21 +54,24 @@ export default function InboxMenu({ studios }: Props): ReactElement {
     }
   }
 
-  const errorBanner = error ? <Banner inset message={getErrorMessage(error)} tone="danger" /> : null
+  const errorMessage = error ? getErrorMessage(error) : undefined
 
   const confirmation = (
     <>
       <Text>{t('deletion.effects')}</Text>
-      <Text style={styles.lastParagraph}>{t('deletion.warning')}</Text>
-      {errorBanner}
-      <Button
-        busy={isRequesting}
-        label={t('deletion.confirm')}
-        onPress={() => void closeAfter(requestDeletion(), t('deletion.requested'))}
-        variant="danger"
-      />
-      <Button label={t('deletion.keep')} onPress={() => setIsOpen(false)} variant="outline" />
+      <Text>{t('deletion.warning')}</Text>
     </>
+  )
+
+  const confirmationActions = (
+    <ConfirmationActions
+      busy={isRequesting}
+      cancelLabel={t('deletion.keep')}
+      confirmLabel={t('deletion.confirm')}
+      error={errorMessage}
+      onClose={() => setIsOpen(false)}
+      onConfirm={() => void closeAfter(requestDeletion(), t('deletion.requested'))}
+    />
   )
 
   const menu = (
@@ -95,7 +99,7 @@ export default function InboxMenu({ studios }: Props): ReactElement {
       {status?.requestedAt ? (
         <>
           <Banner icon={Clock} inset message={t('deletion.pending')} />
-          {errorBanner}
+          {errorMessage !== undefined && <Banner inset message={errorMessage} tone="danger" />}
           <Button
             busy={isWithdrawing}
             label={t('deletion.withdraw')}
@@ -118,6 +122,7 @@ export default function InboxMenu({ studios }: Props): ReactElement {
     <>
       <HeaderAction icon={Ellipsis} label={t('menu.open')} onPress={() => showStep('menu')} />
       <Sheet
+        footer={isConfirming && confirmationActions}
         onClose={() => setIsOpen(false)}
         title={t(isConfirming ? 'deletion.title' : 'menu.title')}
         visible={isOpen}>
@@ -128,7 +133,6 @@ export default function InboxMenu({ studios }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  lastParagraph: { marginBottom: spacing.sm },
   statement: {
     backgroundColor: colors.background,
     borderRadius: radius.card,

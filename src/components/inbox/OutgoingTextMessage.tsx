@@ -54,7 +54,13 @@ export default function OutgoingTextMessage({ message, time }: Props): ReactElem
 
 const styles = StyleSheet.create({
   action: { paddingHorizontal: spacing.sm },
-  actions: { flexDirection: 'row', marginRight: -spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginRight: -spacing.sm,
+  },
   failure: {
     alignItems: 'center',
     columnGap: spacing.sm,

@@ -10,7 +10,8 @@ import { formatDuration } from '../../global/chat'
 import { formatDay, formatTime, getCalendarDate } from '../../global/dates'
 import { formatStudioName } from '../../global/sessions'
 import { joinParts } from '../../global/text'
-import { colors, radius, sizes, spacing } from '../../global/theme'
+import { colors, listRow, radius, sizes, spacing } from '../../global/theme'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import { useAppSelector } from '../../redux/hooks'
 import { selectOutbox, selectThread } from '../../redux/inbox'
 import Icon from '../Icon'
@@ -32,6 +33,7 @@ function formatLastTime(time: string, timezone: string, now: number): string {
 
 export default function ThreadRow({ now, onPress, studio }: Props): ReactElement {
   const { t } = useTranslation('inbox')
+  const isLargeText = useIsLargeText()
   const thread = useAppSelector((state) => selectThread(state, studio.id))
   const outbox = useAppSelector(selectOutbox)
   const unreadCount = thread?.unreadCount ?? 0
@@ -63,9 +65,11 @@ export default function ThreadRow({ now, onPress, studio }: Props): ReactElement
       aria-label={[name, unreadLabel, text, timeLabel].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}>
-      <View style={styles.avatar}>
-        <Logo />
-      </View>
+      {!isLargeText && (
+        <View style={styles.avatar}>
+          <Logo />
+        </View>
+      )}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text numberOfLines={2} style={styles.fill} variant="title">
@@ -103,13 +107,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   lines: { flex: 1, gap: spacing.xs },
-  row: {
-    alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.lg,
-  },
+  row: listRow,
 })

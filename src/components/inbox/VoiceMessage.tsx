@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { MessageResponse } from '../../api/generated'
 import { formatDuration } from '../../global/chat'
-import { colors, fonts, spacing } from '../../global/theme'
+import { fonts, separator, spacing } from '../../global/theme'
 import usePlayback from '../../hooks/inbox/usePlayback'
 import Text from '../Text'
 import Touchable from '../Touchable'
@@ -56,9 +56,8 @@ export default function VoiceMessage({ message, time }: Props): ReactElement {
 const styles = StyleSheet.create({
   bubble: { width: BUBBLE_WIDTH },
   controls: {
+    ...separator,
     alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
     flexDirection: 'row',
     gap: spacing.md,
     marginBottom: spacing.sm,

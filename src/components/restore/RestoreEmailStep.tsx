@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { getErrorCode } from '../../api/errors'
 import { useRequestRestoreCodeMutation } from '../../api/generated'
 import { contactSchema } from '../../global/validation'
-import FormField from '../form/FormField'
+import EmailField from '../form/EmailField'
 import RestoreStep from './RestoreStep'
 
 const schema = contactSchema.pick({ email: true })
@@ -35,14 +35,8 @@ export default function RestoreEmailStep({ defaultEmail, onCodeSent }: Props): R
       submitLabel={t('restore.email.submit')}
       title={t('restore.email.title')}>
       <FormProvider {...form}>
-        <FormField
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
+        <EmailField
           enterKeyHint="send"
-          inputMode="email"
-          label={t('common:contact.email')}
-          name="email"
           onSubmitEditing={() => void submit()}
           placeholder={t('common:contact.emailPlaceholder')}
           readOnly={isLoading}

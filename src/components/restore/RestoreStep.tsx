@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -8,6 +7,7 @@ import useIsOnline from '../../hooks/useIsOnline'
 import Banner from '../Banner'
 import Button from '../Button'
 import Header from '../Header'
+import OfflineBanner from '../OfflineBanner'
 import Screen from '../Screen'
 import Text from '../Text'
 
@@ -42,7 +42,7 @@ export default function RestoreStep(props: Props): ReactElement {
       header={
         <>
           <Header title={t('restore.title')} />
-          {!isOnline && <Banner icon={WifiOff} message={t('restore.offline')} />}
+          <OfflineBanner message={t('restore.offline')} />
         </>
       }
       scroll>

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars'
 import { type CalendarDate, getWeekdayIndex } from '../../global/dates'
-import { colors, spacing } from '../../global/theme'
+import { separator, spacing } from '../../global/theme'
 import DateStripDay, { DAY_HEIGHT, DateStripContext } from './DateStripDay'
 
 type Props = {
@@ -54,12 +54,6 @@ export default function DateStrip({ onSelect, selectedDate, today }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    flex: 0,
-    flexBasis: DAY_HEIGHT + 1,
-    flexShrink: 0,
-  },
+  strip: { ...separator, flex: 0, flexBasis: DAY_HEIGHT + 1, flexShrink: 0 },
   week: { marginBottom: 0, marginTop: 0, paddingLeft: spacing.xs, paddingRight: spacing.xs },
 })

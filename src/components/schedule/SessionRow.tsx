@@ -7,8 +7,10 @@ import { formatMoney } from '../../global/money'
 import { getAvailability, getFirstName, isClosed } from '../../global/sessions'
 import { joinParts } from '../../global/text'
 import { colors, listRow, spacing } from '../../global/theme'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import useIsNarrow from '../../hooks/useIsNarrow'
 import Avatar from '../Avatar'
+import RowContent from '../RowContent'
 import Text from '../Text'
 import Touchable from '../Touchable'
 import AvailabilityTag from './AvailabilityTag'
@@ -18,13 +20,14 @@ type Props = { now: number; onPress: () => void; session: ClassSessionResponse; 
 export default function SessionRow({ now, onPress, session, timezone }: Props): ReactElement {
   const { t } = useTranslation(['schedule', 'common'])
   const isNarrow = useIsNarrow()
+  const isLargeText = useIsLargeText()
   const isDimmed = isClosed(getAvailability(session, now))
   // A dimmed row changes color, because lowering its opacity would break AA contrast.
   const color = isDimmed ? 'textSecondary' : 'primary'
   return (
     <Touchable onPress={onPress} style={[styles.row, isDimmed && styles.dimmed]}>
       {!isNarrow && <Avatar muted={isDimmed} name={session.trainerName} />}
-      <View style={styles.summary}>
+      <RowContent>
         <Text color={color} variant="smallMedium">
           {formatTimeRange(session, timezone)}
         </Text>
@@ -38,8 +41,8 @@ export default function SessionRow({ now, onPress, session, timezone }: Props): 
             t('duration', { minutes: session.durationMin }),
           )}
         </Text>
-      </View>
-      <View style={styles.offer}>
+      </RowContent>
+      <View style={isLargeText ? styles.wideOffer : styles.offer}>
         <AvailabilityTag now={now} session={session} />
         <Text align="right" color={color} variant="smallMedium">
           {formatMoney(session.price)}
@@ -53,5 +56,12 @@ const styles = StyleSheet.create({
   dimmed: { backgroundColor: colors.background },
   offer: { alignItems: 'flex-end', gap: spacing.sm, maxWidth: '50%' },
   row: { ...listRow, paddingVertical: 14 },
-  summary: { flex: 1 },
+  wideOffer: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+  },
 })

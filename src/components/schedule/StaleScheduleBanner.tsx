@@ -1,10 +1,7 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatDate, formatTime, getCalendarDate } from '../../global/dates'
-import useIsOnline from '../../hooks/useIsOnline'
-import Banner from '../Banner'
+import StaleDataBanner from '../StaleDataBanner'
 
 type Props = {
   fetchedAt: number
@@ -15,26 +12,20 @@ type Props = {
 }
 
 /** Says how old the stored schedule is, when it cannot be refreshed. */
-export default function StaleScheduleBanner(props: Props): ReactElement | null {
+export default function StaleScheduleBanner(props: Props): ReactElement {
   const { fetchedAt, hasRefreshFailed, now, onRetry, timezone } = props
-  const { t } = useTranslation(['schedule', 'common'])
-  const isOnline = useIsOnline()
+  const { t } = useTranslation('schedule')
   const date = getCalendarDate(fetchedAt, timezone)
   const timeOfDay = formatTime(fetchedAt, timezone)
   const isFromToday = date === getCalendarDate(now, timezone)
   const time = isFromToday ? timeOfDay : `${formatDate(date, 'short')}, ${timeOfDay}`
 
-  if (!isOnline) {
-    return <Banner icon={WifiOff} message={t('offline', { time })} />
-  }
-  if (hasRefreshFailed) {
-    return (
-      <Banner
-        action={{ label: t('common:actions.retry'), onPress: onRetry }}
-        icon={CloudOff}
-        message={t('unreachable', { time })}
-      />
-    )
-  }
-  return null
+  return (
+    <StaleDataBanner
+      failureMessage={t('unreachable', { time })}
+      hasRefreshFailed={hasRefreshFailed}
+      offlineMessage={t('offline', { time })}
+      onRetry={onRetry}
+    />
+  )
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { type StudioResponse, useListSessionsQuery } from '../../api/generated'
 import { addDays, type CalendarDate, getCalendarDate } from '../../global/dates'
 import { getAvailability } from '../../global/sessions'
+import useIsNarrow from '../../hooks/useIsNarrow'
 import useNow from '../../hooks/useNow'
 import usePullToRefresh from '../../hooks/usePullToRefresh'
 import useSchedulePrefetch from '../../hooks/useSchedulePrefetch'
@@ -33,6 +34,7 @@ export default function StudioSchedule(props: Props): ReactElement {
   const { bottomInset = 0, initialDate, onSelectSession, studio } = props
   const { t } = useTranslation('schedule')
   const now = useNow()
+  const isNarrow = useIsNarrow()
   const [chosenDate, setChosenDate] = useState(initialDate)
   const [isFreeOnly, setIsFreeOnly] = useState(false)
 
@@ -81,7 +83,7 @@ export default function StudioSchedule(props: Props): ReactElement {
       />
       <DateStrip onSelect={setChosenDate} selectedDate={date} today={today} />
       {!day && query.isFetching ? (
-        <Skeleton hasAvatar />
+        <Skeleton hasAvatar={!isNarrow} />
       ) : (
         <FlashList
           {...pullToRefresh}

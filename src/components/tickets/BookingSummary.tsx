@@ -5,6 +5,7 @@ import type { ClassSessionResponse, StudioResponse } from '../../api/generated'
 import { formatDate, formatTime, getCalendarDate, getRelativeDayName } from '../../global/dates'
 import { joinParts } from '../../global/text'
 import { colors, COMPACT_FONT_SCALE, radius, spacing } from '../../global/theme'
+import RowContent from '../RowContent'
 import Text from '../Text'
 
 type Props = {
@@ -36,7 +37,7 @@ export default function BookingSummary(props: Props): ReactElement {
           {formatDate(date, 'day')}
         </Text>
       </View>
-      <View style={styles.text}>
+      <RowContent>
         <Text variant="title">{session.title}</Text>
         <Text color="textSecondary" variant="caption">
           {joinParts(
@@ -46,7 +47,7 @@ export default function BookingSummary(props: Props): ReactElement {
           )}
         </Text>
         <View style={styles.tags}>{children}</View>
-      </View>
+      </RowContent>
     </View>
   )
 }
@@ -60,7 +61,6 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   mutedDate: { backgroundColor: colors.fill },
-  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  summary: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
-  text: { flex: 1 },
 })

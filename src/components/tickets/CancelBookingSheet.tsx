@@ -44,7 +44,6 @@ export default function CancelBookingSheet({ onClose, ticket, visible }: Props):
       busy={isLoading}
       cancelLabel={t('cancel.keep')}
       confirmLabel={t('cancel.action')}
-      destructive
       error={error && getBookingErrorMessage(error)}
       message={creditsUsed > 0 ? `${summary} ${credits}` : summary}
       onClose={close}

@@ -2,18 +2,16 @@ import TicketX from 'lucide-react-native/icons/ticket-x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useListBookingsQuery } from '../../api/generated'
-import useAppNavigation from '../../hooks/useAppNavigation'
-import Button from '../Button'
 import EmptyState from '../EmptyState'
 import ErrorState from '../ErrorState'
 import Header from '../Header'
+import RestoreButton from '../restore/RestoreButton'
 import Screen from '../Screen'
 import Skeleton from '../Skeleton'
 
 /** Shown for a booking that is not stored on the phone, while the server is asked for it. */
 export default function MissingTicket(): ReactElement {
-  const { t } = useTranslation(['tickets', 'common'])
-  const navigation = useAppNavigation()
+  const { t } = useTranslation('tickets')
   const query = useListBookingsQuery({}, { refetchOnMountOrArgChange: true })
 
   function renderContent(): ReactElement {
@@ -25,7 +23,7 @@ export default function MissingTicket(): ReactElement {
     }
     return (
       <EmptyState icon={TicketX} message={t('missing.message')} title={t('missing.title')}>
-        <Button label={t('common:findMine')} onPress={() => navigation.navigate('Restore')} />
+        <RestoreButton />
       </EmptyState>
     )
   }

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../global/theme'
 import { isTicketEditable, isTicketValid, type LocalTicket } from '../../global/tickets'
-import useAppNavigation from '../../hooks/useAppNavigation'
 import useCall from '../../hooks/useCall'
 import useIsOnline from '../../hooks/useIsOnline'
 import useTicketActions from '../../hooks/useTicketActions'
 import Button from '../Button'
 import NotificationHint from '../push/NotificationHint'
+import RestoreButton from '../restore/RestoreButton'
 import Text from '../Text'
 import BookAgainButton from './BookAgainButton'
 import CancelBookingSheet from './CancelBookingSheet'
@@ -20,8 +20,7 @@ import ChangeBookingSheet from './ChangeBookingSheet'
 type Props = { now: number; ticket: LocalTicket }
 
 export default function TicketActions({ now, ticket }: Props): ReactElement {
-  const { t } = useTranslation(['tickets', 'common'])
-  const navigation = useAppNavigation()
+  const { t } = useTranslation('tickets')
   const isOnline = useIsOnline()
   const call = useCall()
   const { addToCalendar, openDirections } = useTicketActions(ticket)
@@ -31,8 +30,7 @@ export default function TicketActions({ now, ticket }: Props): ReactElement {
 
   function renderMainAction(): ReactElement {
     if (ticket.status === 'moved') {
-      const openRestore = (): void => navigation.navigate('Restore')
-      return <Button label={t('common:findMine')} onPress={openRestore} variant="inverse" />
+      return <RestoreButton variant="inverse" />
     }
     if (!isTicketValid(ticket, now)) {
       return <BookAgainButton ticket={ticket} />

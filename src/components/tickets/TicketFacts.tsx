@@ -5,12 +5,14 @@ import { formatDateAndTime } from '../../global/dates'
 import { formatStudioName, getFirstName } from '../../global/sessions'
 import { spacing } from '../../global/theme'
 import type { LocalTicket } from '../../global/tickets'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import Text from '../Text'
 
 type Props = { ticket: LocalTicket }
 
 export default function TicketFacts({ ticket }: Props): ReactElement {
   const { t } = useTranslation(['tickets', 'booking'])
+  const isLargeText = useIsLargeText()
   const { guestNames, partySize, services, sessionSnapshot: session, studio } = ticket
   const isKidsClass = session.type === 'kids'
   const booker = getFirstName(ticket.name)
@@ -28,7 +30,7 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
   return (
     <View style={styles.facts}>
       {facts.map(([label, value]) => (
-        <View accessible key={label} style={styles.fact}>
+        <View accessible key={label} style={isLargeText ? styles.wideFact : styles.fact}>
           <Text color="textSecondary" variant="label">
             {label}
           </Text>
@@ -42,4 +44,5 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
 const styles = StyleSheet.create({
   fact: { flexBasis: '40%', flexGrow: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  wideFact: { width: '100%' },
 })

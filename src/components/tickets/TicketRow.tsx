@@ -3,7 +3,7 @@ import QrCode from 'lucide-react-native/icons/qr-code'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { colors, radius, spacing } from '../../global/theme'
+import { outlinedCard, spacing } from '../../global/theme'
 import { isTicketValid, type LocalTicket } from '../../global/tickets'
 import useAppNavigation from '../../hooks/useAppNavigation'
 import Icon from '../Icon'
@@ -42,15 +42,11 @@ export default function TicketRow({ now, ticket }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    ...outlinedCard,
     alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    borderWidth: 1,
     flexDirection: 'row',
     gap: spacing.sm,
     marginBottom: spacing.md,
-    padding: spacing.lg,
   },
   summary: { flex: 1 },
 })

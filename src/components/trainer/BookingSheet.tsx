@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import type { Ticket } from '../../global/roster'
 import { spacing } from '../../global/theme'
 import Button from '../Button'
-import Sheet from '../Sheet'
+import SheetContent from '../SheetContent'
+import SheetModal from '../SheetModal'
 import BookingActions from './BookingActions'
 import BookingFacts from './BookingFacts'
 import PaymentForm from './PaymentForm'
@@ -15,21 +16,39 @@ type Props = Ticket & { onClose: () => void }
 export default function BookingSheet({ onClose, ...ticket }: Props): ReactElement {
   const { t } = useTranslation('trainer')
   const [isPaying, setIsPaying] = useState(false)
+  const { booking } = ticket
+  const facts = (
+    <View style={styles.facts}>
+      <BookingFacts {...ticket} variant="small" />
+    </View>
+  )
+  const dismissButton = (
+    <Button label={t('booking.dismiss')} onPress={onClose} small variant="text" />
+  )
+  const actions = (
+    <>
+      <BookingActions {...ticket} onDone={onClose} onRecordPayment={() => setIsPaying(true)} />
+      {dismissButton}
+    </>
+  )
   return (
-    <Sheet onClose={onClose} title={ticket.booking.name} visible>
-      <View style={styles.facts}>
-        <BookingFacts {...ticket} variant="small" />
-      </View>
+    <SheetModal onClose={onClose} title={booking.name} visible>
       {isPaying ? (
-        <PaymentForm booking={ticket.booking} onDone={onClose} />
+        <PaymentForm
+          booking={booking}
+          dismissButton={dismissButton}
+          facts={facts}
+          onDone={onClose}
+        />
       ) : (
-        <BookingActions {...ticket} onDone={onClose} onRecordPayment={() => setIsPaying(true)} />
+        <SheetContent footer={actions} title={booking.name}>
+          {facts}
+        </SheetContent>
       )}
-      <Button label={t('booking.dismiss')} onPress={onClose} small variant="text" />
-    </Sheet>
+    </SheetModal>
   )
 }
 
 const styles = StyleSheet.create({
-  facts: { marginBottom: spacing.sm, marginTop: -spacing.sm },
+  facts: { marginTop: -spacing.sm },
 })

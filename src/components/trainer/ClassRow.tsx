@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { formatTimeRange } from '../../global/dates'
 import { countCheckedIn, getCheckInWindow, type LocalClass } from '../../global/roster'
 import { joinParts } from '../../global/text'
-import { colors, COMPACT_FONT_SCALE, radius, spacing } from '../../global/theme'
+import { colors, COMPACT_FONT_SCALE, radius, separator, spacing } from '../../global/theme'
 import Tag from '../Tag'
 import Text from '../Text'
 import Touchable from '../Touchable'
@@ -60,9 +60,8 @@ const styles = StyleSheet.create({
   count: { alignItems: 'flex-end' },
   progress: { backgroundColor: colors.primary, flex: 1 },
   row: {
+    ...separator,
     backgroundColor: colors.surface,
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.lg,

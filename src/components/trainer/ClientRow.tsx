@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { colors, spacing } from '../../global/theme'
+import { colors, separator, spacing } from '../../global/theme'
 import useCall from '../../hooks/useCall'
 import IconButton from '../IconButton'
 import Text from '../Text'
@@ -43,10 +43,9 @@ export default function ClientRow({ children, name, onPress, phone }: Props): Re
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 2, paddingLeft: spacing.gutter, paddingVertical: spacing.lg },
   row: {
+    ...separator,
     alignItems: 'center',
     backgroundColor: colors.surface,
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
     flexDirection: 'row',
     gap: spacing.md,
     paddingRight: spacing.gutter,

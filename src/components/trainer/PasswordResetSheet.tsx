@@ -8,16 +8,17 @@ import { useRequestPasswordResetMutation } from '../../api/generated'
 import { emailSchema } from '../../global/validation'
 import Banner from '../Banner'
 import Button from '../Button'
+import EmailField from '../form/EmailField'
+import FormActions from '../form/FormActions'
 import Sheet from '../Sheet'
 import Text from '../Text'
-import EmailField from './EmailField'
 
 const resetSchema = z.object({ email: emailSchema })
 
 type Props = { initialEmail: string; onClose: () => void }
 
 export default function PasswordResetSheet({ initialEmail, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['trainer', 'common'])
+  const { t } = useTranslation('trainer')
   const form = useForm({
     defaultValues: { email: initialEmail },
     resolver: zodResolver(resetSchema),
@@ -28,23 +29,35 @@ export default function PasswordResetSheet({ initialEmail, onClose }: Props): Re
 
   if (request.isSuccess) {
     return (
-      <Sheet onClose={onClose} title={t('reset.sentTitle')} visible>
+      <Sheet
+        footer={<Button label={t('reset.done')} onPress={onClose} />}
+        onClose={onClose}
+        title={t('reset.sentTitle')}
+        visible>
         <Text role="alert">
           {t('reset.sentMessage', { email: form.getValues('email').trim() })}
         </Text>
-        <Button label={t('reset.done')} onPress={onClose} />
       </Sheet>
     )
   }
+
+  const footer = (
+    <>
+      {request.isError && <Banner inset message={getErrorMessage(request.error)} tone="danger" />}
+      <FormActions
+        busy={request.isLoading}
+        label={t('reset.submit')}
+        onCancel={onClose}
+        onPress={submit}
+      />
+    </>
+  )
   return (
-    <Sheet onClose={onClose} title={t('reset.title')} visible>
+    <Sheet footer={footer} onClose={onClose} title={t('reset.title')} visible>
       <Text>{t('reset.message')}</Text>
       <FormProvider {...form}>
-        <EmailField onSubmitEditing={submit} returnKeyType="send" />
+        <EmailField autoComplete="username" onSubmitEditing={submit} returnKeyType="send" />
       </FormProvider>
-      {request.isError && <Banner inset message={getErrorMessage(request.error)} tone="danger" />}
-      <Button busy={request.isLoading} label={t('reset.submit')} onPress={submit} />
-      <Button label={t('common:actions.cancel')} onPress={onClose} variant="outline" />
     </Sheet>
   )
 }

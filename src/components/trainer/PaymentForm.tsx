@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -14,19 +14,29 @@ import {
 import { formatMoney } from '../../global/money'
 import { spacing } from '../../global/theme'
 import { showToast } from '../../global/toast'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import Banner from '../Banner'
 import Button from '../Button'
 import Checkbox from '../form/Checkbox'
 import FormField from '../form/FormField'
+import SheetContent from '../SheetContent'
 import Text from '../Text'
 
 const METHODS: PaymentRequest['method'][] = ['cash', 'qris', 'transfer', 'bank_card']
 const RUPIAH_MASK = createNumberMask({ delimiter: '.', precision: 0 })
 
-type Props = { booking: RosterBooking; onDone: () => void }
+type Props = {
+  booking: RosterBooking
+  dismissButton: ReactNode
+  facts: ReactNode
+  onDone: () => void
+}
 
-export default function PaymentForm({ booking, onDone }: Props): ReactElement {
+/** The payment step of a `BookingSheet`. */
+export default function PaymentForm(props: Props): ReactElement {
+  const { booking, dismissButton, facts, onDone } = props
   const { t } = useTranslation('trainer')
+  const isLargeText = useIsLargeText()
   const [recordPayment] = useRecordPaymentMutation()
   const [method, setMethod] = useState<PaymentRequest['method']>('cash')
   const [failure, setFailure] = useState<string>()
@@ -62,26 +72,8 @@ export default function PaymentForm({ booking, onDone }: Props): ReactElement {
     }
   })
 
-  return (
-    <FormProvider {...form}>
-      <FormField inputMode="numeric" label={t('payment.amount')} mask={RUPIAH_MASK} name="amount" />
-      <View>
-        <Text color="textSecondary" variant="label">
-          {t('payment.method')}
-        </Text>
-        <View aria-label={t('payment.method')} role="radiogroup" style={styles.methods}>
-          {METHODS.map((option) => (
-            <Checkbox
-              checked={option === method}
-              key={option}
-              label={t(`payment.methods.${option}`)}
-              onChange={() => setMethod(option)}
-              role="radio"
-              style={styles.method}
-            />
-          ))}
-        </View>
-      </View>
+  const footer = (
+    <>
       {failure !== undefined && <Banner inset message={failure} tone="danger" />}
       <Button
         busy={form.formState.isSubmitting}
@@ -89,11 +81,44 @@ export default function PaymentForm({ booking, onDone }: Props): ReactElement {
         label={t('payment.submit')}
         onPress={() => void submit()}
       />
-    </FormProvider>
+      {dismissButton}
+    </>
+  )
+
+  return (
+    <SheetContent footer={footer} title={booking.name}>
+      {facts}
+      <FormProvider {...form}>
+        <FormField
+          inputMode="numeric"
+          label={t('payment.amount')}
+          mask={RUPIAH_MASK}
+          name="amount"
+        />
+        <View>
+          <Text color="textSecondary" variant="label">
+            {t('payment.method')}
+          </Text>
+          <View aria-label={t('payment.method')} role="radiogroup" style={styles.methods}>
+            {METHODS.map((option) => (
+              <Checkbox
+                checked={option === method}
+                key={option}
+                label={t(`payment.methods.${option}`)}
+                onChange={() => setMethod(option)}
+                role="radio"
+                style={isLargeText ? styles.wideMethod : styles.method}
+              />
+            ))}
+          </View>
+        </View>
+      </FormProvider>
+    </SheetContent>
   )
 }
 
 const styles = StyleSheet.create({
   method: { paddingRight: spacing.sm, width: '50%' },
   methods: { flexDirection: 'row', flexWrap: 'wrap' },
+  wideMethod: { width: '100%' },
 })

@@ -23,7 +23,6 @@ export default function SignOutAction(): ReactElement {
         <ConfirmationSheet
           cancelLabel={t('signOut.cancel')}
           confirmLabel={t('signOut.confirm')}
-          destructive
           message={t('signOut.message', { count: warnedCount })}
           onClose={() => setWarnedCount(0)}
           onConfirm={signOut}

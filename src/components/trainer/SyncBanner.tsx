@@ -9,10 +9,11 @@ import useNow from '../../hooks/useNow'
 import { useAppSelector } from '../../redux/hooks'
 import { selectClasses, selectQueue, selectRosterTime } from '../../redux/trainer/selectors'
 import Banner from '../Banner'
+import StaleDataBanner from '../StaleDataBanner'
 
 /** Says what is waiting to sync, or how old the roster is when it cannot be refreshed. */
 export default function SyncBanner(): ReactElement | null {
-  const { t } = useTranslation(['trainer', 'common'])
+  const { t } = useTranslation('trainer')
   const isOnline = useIsOnline()
   const now = useNow()
   const { error, refetch } = useRosterQuery()
@@ -24,17 +25,17 @@ export default function SyncBanner(): ReactElement | null {
     const message = t(isOnline ? 'sync.queue' : 'sync.offlineQueue', { count })
     return <Banner icon={isOnline ? RefreshCw : WifiOff} message={message} />
   }
-  if (rosterTime === null || (isOnline && error === undefined)) {
+  if (rosterTime === null) {
     return null
   }
-  const problem = t(isOnline ? 'sync.unreachable' : 'sync.offline')
   const age = timezone && t('sync.rosterTime', { time: formatMoment(rosterTime, timezone, now) })
-  const retry = { label: t('common:actions.retry'), onPress: () => void refetch() }
+  const appendAge = (problem: string): string => (age ? `${problem} ${age}` : problem)
   return (
-    <Banner
-      action={isOnline ? retry : undefined}
-      icon={WifiOff}
-      message={age ? `${problem} ${age}` : problem}
+    <StaleDataBanner
+      failureMessage={appendAge(t('sync.unreachable'))}
+      hasRefreshFailed={error !== undefined}
+      offlineMessage={appendAge(t('sync.offline'))}
+      onRetry={() => void refetch()}
     />
   )
 }

@@ -42,7 +42,7 @@ export default function VerdictPanel({ isWaiting, verdict }: Props): ReactElemen
         <Icon color={foreground} icon={icon} size={ICON_SIZE} />
       )}
       {verdict && (
-        <Text {...textProps} variant="heading">
+        <Text {...textProps} numberOfLines={3} style={styles.title} variant="heading">
           {verdict.title}
         </Text>
       )}
@@ -65,4 +65,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.gutter,
   },
   spinner: { height: ICON_SIZE },
+  title: { fontSize: 24, lineHeight: 30 },
 })

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useLeaveWaitlistMutation, type WaitlistEntryResponse } from '../../api/generated'
 import { getBookingErrorMessage } from '../../global/bookingErrors'
 import { formatDateAndTime, getTimestamp } from '../../global/dates'
-import { colors, radius, spacing } from '../../global/theme'
+import { colors, outlinedCard, spacing } from '../../global/theme'
 import useAppNavigation from '../../hooks/useAppNavigation'
 import useIsOnline from '../../hooks/useIsOnline'
 import Button from '../Button'
@@ -87,7 +87,6 @@ export default function WaitlistCard({ entry, inset, now }: Props): ReactElement
         busy={leaving.isLoading}
         cancelLabel={t(`${exit}.keep`)}
         confirmLabel={t(`${exit}.confirm`)}
-        destructive
         error={leaving.error && getBookingErrorMessage(leaving.error)}
         message={t(`${exit}.message`, { title: session.title })}
         onClose={closeSheet}
@@ -102,15 +101,7 @@ export default function WaitlistCard({ entry, inset, now }: Props): ReactElement
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    gap: spacing.md,
-    marginBottom: spacing.md,
-    padding: spacing.lg,
-  },
+  card: { ...outlinedCard, gap: spacing.md, marginBottom: spacing.md },
   heldCard: { borderColor: colors.accent },
   inset: { marginHorizontal: spacing.gutter, marginTop: spacing.lg },
 })

@@ -8,8 +8,8 @@ import ChatList from '../../components/inbox/ChatList'
 import ChatSkeleton from '../../components/inbox/ChatSkeleton'
 import Composer from '../../components/inbox/Composer'
 import InboxMenu from '../../components/inbox/InboxMenu'
-import SyncBanner from '../../components/inbox/SyncBanner'
 import Screen from '../../components/Screen'
+import StaleDataBanner from '../../components/StaleDataBanner'
 import { buildChatRows } from '../../global/chat'
 import type { RootScreenProps } from '../../global/navigation'
 import { formatStudioName } from '../../global/sessions'
@@ -70,7 +70,14 @@ export default function Chat({ route }: RootScreenProps<'Chat'>): ReactElement {
             actions={<InboxMenu studios={studio ? [studio] : []} />}
             title={studio ? formatStudioName(studio) : t('common:appName')}
           />
-          {hasData && <SyncBanner hasFailed={Boolean(error)} onRetry={() => void refresh()} />}
+          {hasData && (
+            <StaleDataBanner
+              failureMessage={t('syncFailed')}
+              hasRefreshFailed={Boolean(error)}
+              offlineMessage={t('offline')}
+              onRetry={() => void refresh()}
+            />
+          )}
         </>
       }
       scroll={rows.length === 0}>

@@ -8,10 +8,10 @@ import EmptyState from '../../components/EmptyState'
 import ErrorState from '../../components/ErrorState'
 import Header from '../../components/Header'
 import InboxMenu from '../../components/inbox/InboxMenu'
-import SyncBanner from '../../components/inbox/SyncBanner'
 import ThreadRow from '../../components/inbox/ThreadRow'
 import Screen from '../../components/Screen'
 import Skeleton from '../../components/Skeleton'
+import StaleDataBanner from '../../components/StaleDataBanner'
 import { getTimestamp } from '../../global/dates'
 import useInboxStatus from '../../hooks/inbox/useInboxStatus'
 import useAppNavigation from '../../hooks/useAppNavigation'
@@ -80,7 +80,14 @@ export default function Inbox(): ReactElement {
             leading="logo"
             title={t('common:tabs.Inbox')}
           />
-          {hasData && <SyncBanner hasFailed={Boolean(error)} onRetry={() => void refresh()} />}
+          {hasData && (
+            <StaleDataBanner
+              failureMessage={t('syncFailed')}
+              hasRefreshFailed={Boolean(error)}
+              offlineMessage={t('offline')}
+              onRetry={() => void refresh()}
+            />
+          )}
         </>
       }>
       <ScrollView

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import CalendarOff from 'lucide-react-native/icons/calendar-off'
-import Languages from 'lucide-react-native/icons/languages'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,8 +8,7 @@ import Button from '../../components/Button'
 import EmptyState from '../../components/EmptyState'
 import ErrorState from '../../components/ErrorState'
 import Header from '../../components/Header'
-import HeaderAction from '../../components/HeaderAction'
-import LanguageSheet from '../../components/LanguageSheet'
+import LanguageAction from '../../components/LanguageAction'
 import Screen from '../../components/Screen'
 import SectionHeading from '../../components/SectionHeading'
 import Skeleton from '../../components/Skeleton'
@@ -22,7 +20,7 @@ import SyncBanner from '../../components/trainer/SyncBanner'
 import { formatDate } from '../../global/dates'
 import { buildAgenda, type AgendaItem } from '../../global/rosterAgenda'
 import { joinParts } from '../../global/text'
-import { colors, spacing } from '../../global/theme'
+import { colors, separator, spacing } from '../../global/theme'
 import useRosterQuery from '../../hooks/trainer/useRosterQuery'
 import useNow from '../../hooks/useNow'
 import usePullToRefresh from '../../hooks/usePullToRefresh'
@@ -37,7 +35,6 @@ export default function RosterHome({ navigation }: TrainerScreenProps<'RosterHom
   const classes = useAppSelector(selectClasses)
   const { error, isFetching, refetch } = useRosterQuery()
   const pullToRefresh = usePullToRefresh(refetch)
-  const [isLanguageShown, setIsLanguageShown] = useState(false)
 
   function renderItem({ item }: { item: AgendaItem }): ReactElement {
     if (item.type === 'class') {
@@ -78,11 +75,7 @@ export default function RosterHome({ navigation }: TrainerScreenProps<'RosterHom
 
   const actions = (
     <>
-      <HeaderAction
-        icon={Languages}
-        label={t('common:language.title')}
-        onPress={() => setIsLanguageShown(true)}
-      />
+      <LanguageAction />
       <SignOutAction />
     </>
   )
@@ -106,17 +99,11 @@ export default function RosterHome({ navigation }: TrainerScreenProps<'RosterHom
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderItem}
       />
-      <LanguageSheet onClose={() => setIsLanguageShown(false)} visible={isLanguageShown} />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  freeDay: {
-    backgroundColor: colors.surface,
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
-    padding: spacing.gutter,
-  },
+  freeDay: { ...separator, backgroundColor: colors.surface, padding: spacing.gutter },
 })

@@ -8,16 +8,17 @@ import { z } from 'zod/v3'
 import { getErrorCode, getErrorMessage } from '../../api/errors'
 import ArcMotif from '../../components/ArcMotif'
 import Button from '../../components/Button'
+import EmailField from '../../components/form/EmailField'
 import FieldError from '../../components/form/FieldError'
 import Header from '../../components/Header'
 import Logo from '../../components/Logo'
 import Screen from '../../components/Screen'
 import Text from '../../components/Text'
-import EmailField from '../../components/trainer/EmailField'
 import PasswordField from '../../components/trainer/PasswordField'
 import PasswordResetSheet from '../../components/trainer/PasswordResetSheet'
 import { COMPACT_FONT_SCALE, spacing } from '../../global/theme'
 import { emailSchema } from '../../global/validation'
+import useIsShort from '../../hooks/useIsShort'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { selectForcedSignOut } from '../../redux/trainer/account'
 import { signIn } from '../../redux/trainer/signIn'
@@ -26,6 +27,7 @@ export default function TrainerSignIn(): ReactElement {
   const { t } = useTranslation('trainer')
   const dispatch = useAppDispatch()
   const { bottom } = useSafeAreaInsets()
+  const isShort = useIsShort()
   const forcedSignOut = useAppSelector(selectForcedSignOut)
   const [failure, setFailure] = useState<string | undefined>(
     forcedSignOut ? t(`signIn.errors.${forcedSignOut.reason}`) : undefined,
@@ -69,6 +71,7 @@ export default function TrainerSignIn(): ReactElement {
         </Text>
         <FormProvider {...form}>
           <EmailField
+            autoComplete="username"
             inverse
             onSubmitEditing={() => form.setFocus('password')}
             returnKeyType="next"
@@ -96,7 +99,7 @@ export default function TrainerSignIn(): ReactElement {
       </View>
       {/* The arcs run under the home indicator, to the edge of the screen. */}
       <View style={[styles.decoration, { marginBottom: -bottom }]}>
-        <ArcMotif size={420} style={styles.motif} />
+        {!isShort && <ArcMotif size={420} style={styles.motif} />}
       </View>
       {isResetShown && (
         <PasswordResetSheet
