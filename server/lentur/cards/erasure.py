@@ -21,8 +21,13 @@ from lentur.clock import get_current_time
 ERASED_OWNER_NAME = "Erased client"
 
 
-async def erase_member_cards(session: AsyncSession, cards: Collection[MemberCard]) -> None:
-    """Anonymize and end the locked `cards`. Pending ones are deleted."""
+async def erase_member_cards(
+    session: AsyncSession, cards: Collection[MemberCard], device_ids: Collection[str]
+) -> None:
+    """Anonymize and end the locked `cards`. Pending ones are deleted.
+
+    A purchase that ended unpaid has no card, so it is found by its requester in `device_ids`.
+    """
     await session.execute(
         update(LedgerEntry)
         .where(LedgerEntry.member_card_id.in_([card.id for card in cards]))
@@ -30,7 +35,10 @@ async def erase_member_cards(session: AsyncSession, cards: Collection[MemberCard
     )
     await session.execute(
         update(CardPurchase)
-        .where(CardPurchase.payment_ref.in_([card.payment_ref for card in cards]))
+        .where(
+            CardPurchase.payment_ref.in_([card.payment_ref for card in cards])
+            | CardPurchase.requester_id.in_(device_ids)
+        )
         .values(request_hash=None)
     )
     for card in cards:

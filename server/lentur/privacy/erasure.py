@@ -39,7 +39,7 @@ async def erase_client(session: AsyncSession, settings: Settings, scope: ClientS
         await cancel_booking(session, booking.id, None)
 
     anonymize_bookings(session, records.bookings)
-    await erase_member_cards(session, records.cards)
+    await erase_member_cards(session, records.cards, scope.device_ids)
     entry_ids = [entry.id for entry in records.waitlist_entries]
     await session.execute(delete(WaitlistEntry).where(WaitlistEntry.id.in_(entry_ids)))
     media_ids = await delete_threads(session, records.threads)

@@ -15,6 +15,7 @@ from lentur.model_registry import load_metadata
 from lentur.payments.models import PaymentMethod
 from lentur.restore.transfer import transfer_records
 from tests.booking_requests import post_waitlist_entry
+from tests.card_requests import buy_card, post_purchase_cancellation
 from tests.inbox.support import list_media_files, post_message
 from tests.privacy.support import erase_contact, erase_device
 
@@ -99,6 +100,11 @@ async def add_requests(api, factory, client):
         (await api.request(method, path, json=body, headers=headers)).raise_for_status()
 
 
+async def add_cancelled_purchase(api, factory, client):
+    purchase = await buy_card(api, client, await factory.create_card_product())
+    (await post_purchase_cancellation(api, client, purchase)).raise_for_status()
+
+
 @pytest.fixture
 async def personal_values(api, runtime, factory, chats, client, thread, clock, tmp_path):
     """Fills the client's tables, and returns what an erasure must remove from them."""
@@ -106,6 +112,7 @@ async def personal_values(api, runtime, factory, chats, client, thread, clock, t
     await add_bookings(api, runtime, factory, client, admin, clock)
     await add_chat(api, chats, client, thread, tmp_path)
     await add_requests(api, factory, client)
+    await add_cancelled_purchase(api, factory, client)
     # A restore to another phone and back leaves transfer rows.
     for device in ((await factory.create_client()).device, client.device):
         async with runtime.open_transaction() as session:
