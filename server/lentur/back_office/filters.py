@@ -4,7 +4,12 @@ from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from lentur import formatting
-from lentur.back_office.labels import CLASS_TYPE_LABELS, PAYMENT_METHOD_LABELS, ROLE_LABELS
+from lentur.back_office.labels import (
+    CLASS_TYPE_LABELS,
+    LANGUAGE_LABELS,
+    PAYMENT_METHOD_LABELS,
+    ROLE_LABELS,
+)
 from lentur.clock import get_current_date, get_current_time
 
 
@@ -63,6 +68,7 @@ FILTERS = {
     "zone": format_zone,
     "count_of": format_count,
     "role": ROLE_LABELS.__getitem__,
+    "language": LANGUAGE_LABELS.__getitem__,
     "class_type": CLASS_TYPE_LABELS.__getitem__,
     "payment_method": PAYMENT_METHOD_LABELS.__getitem__,
 }

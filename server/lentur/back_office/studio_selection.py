@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Annotated
+from zoneinfo import ZoneInfo
 
 from fastapi import Depends, Query, Request
 
@@ -12,6 +13,8 @@ from lentur.studios.models import Studio
 from lentur.studios.service import list_active_studios
 
 STUDIO_KEY = "studio_id"
+# For a time that belongs to no studio, such as that of a deletion request.
+DEFAULT_ZONE = ZoneInfo("Asia/Jakarta")
 
 
 @dataclass(frozen=True)

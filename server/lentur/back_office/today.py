@@ -3,8 +3,8 @@
 from fastapi import APIRouter, Response
 
 from lentur.back_office.pages import AdminPage
+from lentur.back_office.studio_selection import DEFAULT_ZONE
 from lentur.bookings.desk import list_overpaid_bookings
-from lentur.cards.credits import CARD_ZONE
 from lentur.cards.lookup import count_cards_awaiting_payment
 from lentur.clock import get_current_date
 from lentur.delivery import failures
@@ -23,7 +23,7 @@ router = APIRouter()
 async def show_today(page: AdminPage) -> Response:
     session = page.session
     studios = await list_active_studios(session)
-    zone = studios[0].zone if studios else CARD_ZONE
+    zone = studios[0].zone if studios else DEFAULT_ZONE
     return await page.render(
         "today/today.html",
         zone=zone,

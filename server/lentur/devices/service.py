@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.devices.models import Device
 from lentur.devices.schemas import DeviceRequest
-from lentur.errors import DomainError, InvalidTokenError
+from lentur.errors import DomainError, InvalidTokenError, NotFoundError
 from lentur.tokens import generate_token, hash_token
 
 DEVICE_BY_TOKEN_HASH = select(Device).where(Device.token_hash == bindparam("token_hash"))
@@ -13,6 +13,10 @@ LOCKED_DEVICE_BY_TOKEN_HASH = DEVICE_BY_TOKEN_HASH.with_for_update(read=True)
 class ClientErasedError(DomainError):
     status_code = 410
     code = "client_erased"
+
+
+class DeviceNotFoundError(NotFoundError):
+    code = "device_not_found"
 
 
 async def register_device(session: AsyncSession, request: DeviceRequest) -> tuple[Device, str]:
@@ -41,3 +45,9 @@ async def authenticate_device(session: AsyncSession, token: str, *, lock: bool =
     if device.erased_at is not None:
         raise ClientErasedError("The data of this device was erased; register a new device")
     return device
+
+
+async def require_registered_device(session: AsyncSession, device_id: str) -> None:
+    device = await session.get(Device, device_id)
+    if device is None or device.erased_at is not None:
+        raise DeviceNotFoundError(f"No device has id {device_id}, or it is already erased")

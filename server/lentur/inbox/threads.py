@@ -8,7 +8,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
-from lentur.after_commit import ADMIN_AUDIENCE, LiveEvent, LiveTopic, publish_after_commit
+from lentur.after_commit import (
+    ADMIN_AUDIENCE,
+    LiveEvent,
+    LiveTopic,
+    notify_device,
+    publish_after_commit,
+)
 from lentur.devices.models import Device
 from lentur.inbox.contacts import DeviceContact, find_device_contacts
 from lentur.inbox.errors import ThreadNotFoundError
@@ -39,7 +45,7 @@ def publish_inbox_change(session: AsyncSession) -> None:
 def publish_thread_change(session: AsyncSession, thread: Thread) -> None:
     """Refresh the back office and the client's app."""
     publish_inbox_change(session)
-    publish_after_commit(session, LiveEvent(thread.device_id, LiveTopic.INBOX))
+    notify_device(session, thread.device_id, LiveTopic.INBOX)
 
 
 async def open_thread(session: AsyncSession, device_id: str, studio_id: str) -> Thread:

@@ -12,8 +12,7 @@ from lentur.bookings.queries import BOOKINGS
 from lentur.cards.credits import is_valid_at
 from lentur.cards.models import MemberCard
 from lentur.clock import get_current_time
-from lentur.devices.models import Device
-from lentur.errors import NotFoundError
+from lentur.devices.service import require_registered_device
 from lentur.inbox.contacts import CONTACT_RECORDS
 from lentur.inbox.models import Thread
 from lentur.inbox.threads import THREADS
@@ -22,10 +21,6 @@ from lentur.schedule.service import has_ended
 from lentur.waitlist.models import OPEN_STATUSES, WaitlistEntry
 
 TextColumn = SQLColumnExpression[str | None]
-
-
-class DeviceNotFoundError(NotFoundError):
-    code = "device_not_found"
 
 
 @dataclass(frozen=True)
@@ -96,12 +91,6 @@ class ClientRecords:
     def ids(self) -> list[str]:
         groups = (self.bookings, self.cards, self.waitlist_entries, self.threads)
         return [record.id for group in groups for record in group]
-
-
-async def require_registered_device(session: AsyncSession, device_id: str) -> None:
-    device = await session.get(Device, device_id)
-    if device is None or device.erased_at is not None:
-        raise DeviceNotFoundError(f"No device has id {device_id}, or it is already erased")
 
 
 async def find_device_scope(session: AsyncSession, device_id: str) -> ClientScope:

@@ -23,7 +23,7 @@ INFERENCE_PATH = "/v1/audio/transcriptions"
 
 
 @pytest.fixture
-def transcribe(runtime, chats, thread, reload_row):
+def transcribe_sample(runtime, chats, thread, reload_row):
     async def send_and_transcribe(path=SPEECH_PATH, language=Language.ENGLISH, transcriber=None):
         runtime.adapters = Adapters(transcriber=transcriber or create_transcriber(runtime.settings))
         message = await chats.create_media_message(thread.id, path, language)
@@ -45,34 +45,34 @@ def get_failure(message):
     return message.transcript_failure
 
 
-async def test_built_in_engine_transcribes_english(transcribe):
-    message = await transcribe()
+async def test_built_in_engine_transcribes_english(transcribe_sample):
+    message = await transcribe_sample()
 
     assert message.transcript_state is TranscriptState.READY
     assert message.transcript.endswith("ten minutes early and bring a bottle of water")
 
 
-async def test_built_in_engine_does_not_run_on_indonesian(transcribe):
-    message = await transcribe(language=Language.INDONESIAN)
+async def test_built_in_engine_does_not_run_on_indonesian(transcribe_sample):
+    message = await transcribe_sample(language=Language.INDONESIAN)
 
     assert get_failure(message) is TranscriptFailure.UNSUPPORTED_LANGUAGE
 
 
-async def test_silence_gets_no_invented_words(transcribe, tmp_path):
-    message = await transcribe(write_audio(tmp_path / "silence.m4a", signal=SILENCE))
+async def test_silence_gets_no_invented_words(transcribe_sample, tmp_path):
+    message = await transcribe_sample(write_audio(tmp_path / "silence.m4a", signal=SILENCE))
 
     assert get_failure(message) is TranscriptFailure.NO_SPEECH
 
 
-async def test_whisper_transcribes_indonesian(transcribe, whisper):
+async def test_whisper_transcribes_indonesian(transcribe_sample, whisper):
     whisper.respond_with_json({"text": " Silakan datang\n lebih awal.\n"})
 
-    message = await transcribe(language=Language.INDONESIAN)
+    message = await transcribe_sample(language=Language.INDONESIAN)
 
     assert message.transcript == "Silakan datang lebih awal."
 
 
-async def test_whisper_gets_the_language_and_16_khz_mono_audio(transcribe, whisper):
+async def test_whisper_gets_the_language_and_16_khz_mono_audio(transcribe_sample, whisper):
     received = {}
 
     def record_request(request):
@@ -82,7 +82,7 @@ async def test_whisper_gets_the_language_and_16_khz_mono_audio(transcribe, whisp
 
     whisper.respond_with_handler(record_request)
 
-    await transcribe(language=Language.INDONESIAN)
+    await transcribe_sample(language=Language.INDONESIAN)
 
     assert received == {
         "model": "whisper-1",
@@ -96,29 +96,29 @@ async def test_whisper_gets_the_language_and_16_khz_mono_audio(transcribe, whisp
     ("status", "body"),
     [(200, '{"error": "failed to read WAV"}'), (200, "<html>"), (200, "[]"), (500, "{}")],
 )
-async def test_whisper_failure_ends_in_failed(transcribe, whisper, status, body):
+async def test_whisper_failure_ends_in_failed(transcribe_sample, whisper, status, body):
     whisper.respond_with_data(body, status)
 
-    assert get_failure(await transcribe()) is TranscriptFailure.ENGINE_ERROR
+    assert get_failure(await transcribe_sample()) is TranscriptFailure.ENGINE_ERROR
 
 
-async def test_whisper_timeout_ends_in_failed(runtime, transcribe, whisper):
+async def test_whisper_timeout_ends_in_failed(runtime, transcribe_sample, whisper):
     is_finished = threading.Event()
     whisper.respond_with_handler(lambda _: Response(str(is_finished.wait())))
     transcriber = WhisperTranscriber(str(runtime.settings.transcription_url), httpx2.Timeout(0.1))
 
     try:
-        message = await transcribe(transcriber=transcriber)
+        message = await transcribe_sample(transcriber=transcriber)
     finally:
         is_finished.set()
 
     assert get_failure(message) is TranscriptFailure.TIMEOUT
 
 
-async def test_transcription_leaves_no_copy_of_the_audio(runtime, transcribe, whisper):
+async def test_transcription_leaves_no_copy_of_the_audio(runtime, transcribe_sample, whisper):
     whisper.respond_with_json({"text": "Hello"})
 
-    await transcribe()
+    await transcribe_sample()
 
     assert [path.name for path in list_media_files(runtime)] == ["voice.m4a"]
 

@@ -1,7 +1,7 @@
 from wtforms import Form, HiddenField, RadioField
 
 from lentur.back_office.fields import ParagraphField, build_enum_choices
-from lentur.back_office.inbox.labels import LANGUAGE_LABELS
+from lentur.back_office.labels import LANGUAGE_LABELS
 from lentur.inbox.limits import MAX_TEXT_LENGTH, MAX_TRANSCRIPT_LENGTH
 from lentur.schemas import Language
 from lentur.tokens import generate_id, hash_token

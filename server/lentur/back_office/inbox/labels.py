@@ -2,9 +2,6 @@
 
 from lentur.inbox.limits import MAX_DURATION_MINUTES
 from lentur.inbox.models import TranscriptFailure, UploadFailure
-from lentur.schemas import Language
-
-LANGUAGE_LABELS = {Language.INDONESIAN: "Indonesian", Language.ENGLISH: "English"}
 
 UPLOAD_FAILURE_TEXTS = {
     UploadFailure.NOT_MEDIA: "It is not a video or a sound recording, or it is damaged.",

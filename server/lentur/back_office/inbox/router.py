@@ -6,12 +6,12 @@ from lentur.back_office.inbox.forms import ReplyForm, TranscriptForm, UploadForm
 from lentur.back_office.pages import FORM_METHODS, AdminPage
 from lentur.back_office.rendering import build_url
 from lentur.dependencies import AppRuntime
+from lentur.devices.service import require_registered_device
 from lentur.inbox import threads, uploads
 from lentur.inbox.limits import MAX_UPLOAD_BYTES
 from lentur.inbox.messages import send_text
 from lentur.inbox.transcripts import edit_transcript
 from lentur.pagination import Cursor
-from lentur.privacy.records import require_registered_device
 from lentur.schemas import Identifier
 
 router = APIRouter(prefix="/inbox")

@@ -4,7 +4,6 @@ from contextlib import ExitStack
 from datetime import datetime
 from functools import partial
 from tempfile import TemporaryFile
-from zoneinfo import ZoneInfo
 
 from fastapi import Response
 from fastapi.responses import StreamingResponse
@@ -12,14 +11,13 @@ from starlette.background import BackgroundTask
 
 from lentur.back_office.pages import AdminPageContext
 from lentur.back_office.privacy.forms import ErasureForm
+from lentur.back_office.studio_selection import DEFAULT_ZONE
 from lentur.inbox.contacts import find_device_contacts
 from lentur.privacy.erasure import erase_client
 from lentur.privacy.export import export_client
 from lentur.privacy.records import ClientScope, find_client_records
 from lentur.settings import Settings
 
-# A deletion request belongs to no studio.
-REQUEST_ZONE = ZoneInfo("Asia/Jakarta")
 CHUNK_BYTES = 256 * 1024
 DOWNLOAD_HEADERS = {"Content-Disposition": 'attachment; filename="lentur-client-data.zip"'}
 
@@ -43,7 +41,7 @@ async def respond_to_action(
         records=await find_client_records(page.session, scope),
         contacts=await find_device_contacts(page.session, device_ids),
         requested_at=requested_at,
-        zone=REQUEST_ZONE,
+        zone=DEFAULT_ZONE,
     )
 
 

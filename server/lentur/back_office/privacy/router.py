@@ -4,8 +4,9 @@ from fastapi import APIRouter, Response
 
 from lentur.back_office.guards import OWNER_ONLY
 from lentur.back_office.pages import FORM_METHODS, AdminPage
-from lentur.back_office.privacy.actions import REQUEST_ZONE, respond_to_action
+from lentur.back_office.privacy.actions import respond_to_action
 from lentur.back_office.privacy.forms import ContactSearchForm
+from lentur.back_office.studio_selection import DEFAULT_ZONE
 from lentur.dependencies import AppRuntime
 from lentur.privacy.deletion_requests import get_request_time, list_open_deletion_requests
 from lentur.privacy.records import find_contact_scope, find_device_scope
@@ -22,7 +23,7 @@ async def find_client(page: AdminPage, runtime: AppRuntime) -> Response:
         return await respond_to_action(page, runtime.settings, scope, requested_at=None)
     requests = await list_open_deletion_requests(page.session)
     return await page.render(
-        "privacy/index.html", form=form, deletion_requests=requests, zone=REQUEST_ZONE
+        "privacy/index.html", form=form, deletion_requests=requests, zone=DEFAULT_ZONE
     )
 
 

@@ -15,7 +15,7 @@
       {% else %}
       <p class="muted">No name yet. It appears with their first booking.</p>
       {% endif %}
-      <p class="caption">Uses the app in {{ "Indonesian" if device.language == "id" else "English" }}</p>
+      <p class="caption">Uses the app in {{ device.language | language }}</p>
     </section>
     <section>
       <h2 class="eyebrow">Bookings</h2>
