@@ -33,7 +33,7 @@ async def rejected_upload(runtime, chats, thread, tmp_path):
     return upload
 
 
-async def discard_own_upload(runtime, upload):
+async def discard_in_transaction(runtime, upload):
     async with runtime.open_transaction() as session:
         await discard_upload(session, upload.thread_id, upload.id)
 
@@ -107,7 +107,7 @@ async def test_upload_discarded_during_its_conversion_is_not_sent(
 
     async def convert_then_discard(directory):
         result = await run_conversion(directory)
-        await discard_own_upload(runtime, upload)
+        await discard_in_transaction(runtime, upload)
         return result
 
     monkeypatch.setattr(media_jobs, "run_conversion", convert_then_discard)
@@ -139,7 +139,7 @@ async def test_sweep_fails_a_conversion_after_its_time_limit(
 
 
 async def test_old_directory_without_a_row_is_deleted(runtime, upload):
-    await discard_own_upload(runtime, upload)
+    await discard_in_transaction(runtime, upload)
     set_media_age(runtime, upload.id, timedelta(hours=2))
 
     await delete_orphaned_media(runtime)
@@ -148,7 +148,7 @@ async def test_old_directory_without_a_row_is_deleted(runtime, upload):
 
 
 async def test_new_directory_without_a_row_is_kept(runtime, upload):
-    await discard_own_upload(runtime, upload)
+    await discard_in_transaction(runtime, upload)
     set_media_age(runtime, upload.id, timedelta(minutes=1))
 
     await delete_orphaned_media(runtime)
