@@ -1,10 +1,6 @@
 """Recording the money taken or refunded for a booking."""
 
-from collections.abc import Sequence
-
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from lentur.auth.models import Account
 from lentur.bookings.announcements import publish_ticket_change
@@ -54,13 +50,3 @@ async def record_payment(
     await session.flush()
     publish_ticket_change(session, booking)
     return payment
-
-
-async def list_payments(session: AsyncSession, booking_id: str) -> Sequence[Payment]:
-    payments = await session.scalars(
-        select(Payment)
-        .where(Payment.booking_id == booking_id)
-        .order_by(Payment.taken_at)
-        .options(joinedload(Payment.taken_by))
-    )
-    return payments.all()

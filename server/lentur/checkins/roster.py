@@ -27,7 +27,7 @@ from lentur.schedule.models import ClassSession
 from lentur.schedule.schemas import ClassSessionResponse
 from lentur.schedule.service import CLASSES
 from lentur.studios.schemas import StudioResponse
-from lentur.waitlist.models import OPEN_STATUSES, WaitlistEntry
+from lentur.waitlist.offers import list_open_entries
 
 ROSTER_HORIZON = timedelta(days=7)
 # Widens the query so that it holds the first and last day in every timezone.
@@ -77,13 +77,8 @@ async def list_bookings_by_class(
 async def list_waitlist_by_class(
     session: AsyncSession, class_ids: Collection[str]
 ) -> dict[str, list[RosterWaitlistEntry]]:
-    entries = await session.scalars(
-        select(WaitlistEntry)
-        .where(WaitlistEntry.session_id.in_(class_ids), WaitlistEntry.status.in_(OPEN_STATUSES))
-        .order_by(WaitlistEntry.sequence_number)
-    )
     entries_by_class = defaultdict(list)
-    for entry in entries:
+    for entry in await list_open_entries(session, *class_ids):
         entries_by_class[entry.session_id].append(RosterWaitlistEntry.model_validate(entry))
     return entries_by_class
 

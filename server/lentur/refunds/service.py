@@ -2,9 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from lentur.bookings.models import Booking
 from lentur.bookings.queries import BOOKINGS
@@ -32,16 +30,6 @@ async def list_upcoming_card_bookings(session: AsyncSession, card_id: str) -> Se
         )
     )
     return bookings.all()
-
-
-async def list_card_payments(session: AsyncSession, card_id: str) -> Sequence[Payment]:
-    payments = await session.scalars(
-        select(Payment)
-        .where(Payment.member_card_id == card_id)
-        .order_by(Payment.taken_at)
-        .options(joinedload(Payment.taken_by))
-    )
-    return payments.all()
 
 
 def calculate_unspent_value(card: MemberCard) -> int:

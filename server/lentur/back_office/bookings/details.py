@@ -10,12 +10,12 @@ from lentur.back_office.pages import FORM_METHODS, AdminPage
 from lentur.back_office.search import SearchQuery
 from lentur.bookings.cancellation import cancel_booking
 from lentur.bookings.models import Booking
-from lentur.bookings.payments import list_payments
 from lentur.bookings.queries import get_booking
 from lentur.bookings.search import search_bookings
 from lentur.cards.queries import get_member_card
 from lentur.checkins.service import check_in_at_desk, undo_check_in_at_desk
 from lentur.pagination import Cursor
+from lentur.payments.queries import list_booking_payments
 from lentur.schemas import Identifier
 
 # The page on which a button was pressed, and to which the desk returns.
@@ -46,7 +46,7 @@ async def show_booking(page: AdminPage, booking_id: Identifier) -> Response:
         "bookings/booking.html",
         booking=booking,
         card=await get_member_card(page.session, card_id) if card_id else None,
-        payments=await list_payments(page.session, booking_id),
+        payments=await list_booking_payments(page.session, booking_id),
         form=PaymentForm(amount=booking.amount_due, expected_amount_due=booking.amount_due),
     )
 

@@ -7,9 +7,10 @@ from lentur.back_office.bookings.error_texts import ERROR_TEXTS
 from lentur.back_office.bookings.forms import PaymentForm
 from lentur.back_office.guards import OWNER_ONLY
 from lentur.back_office.pages import FORM_METHODS, AdminPage
-from lentur.bookings.payments import list_payments, record_payment
+from lentur.bookings.payments import record_payment
 from lentur.bookings.queries import get_booking, lock_booking
 from lentur.formatting import format_rupiah
+from lentur.payments.queries import list_booking_payments
 from lentur.schemas import Identifier
 
 router = APIRouter(prefix="/bookings/{booking_id}")
@@ -41,7 +42,7 @@ async def process_payment_form(
         form=form,
         booking=booking,
         is_refund=is_refund,
-        payments=await list_payments(page.session, booking_id),
+        payments=await list_booking_payments(page.session, booking_id),
         origin_path=build_booking_path(booking, origin),
     )
 

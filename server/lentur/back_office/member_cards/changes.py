@@ -15,6 +15,7 @@ from lentur.cards.credits import get_last_valid_time
 from lentur.cards.queries import get_member_card
 from lentur.formatting import format_rupiah
 from lentur.payments.models import PaymentMethod
+from lentur.payments.queries import list_card_payments
 from lentur.refunds import service as refunds
 from lentur.schemas import Identifier
 
@@ -77,7 +78,7 @@ async def change_card_expiry(page: AdminPage, card_id: Identifier) -> Response:
 @router.api_route("/refund", methods=FORM_METHODS, dependencies=OWNER_ONLY)
 async def refund_card(page: AdminPage, selection: SelectedStudio, card_id: Identifier) -> Response:
     card = await get_member_card(page.session, card_id)
-    payments = await refunds.list_card_payments(page.session, card_id)
+    payments = await list_card_payments(page.session, card_id)
     method = payments[0].method if payments else None
     unspent_value = refunds.calculate_unspent_value(card)
     form = await page.load_form(RefundForm, amount=unspent_value, method=method)

@@ -16,7 +16,8 @@ from lentur.cards.search import search_member_cards
 from lentur.contact import clean_text
 from lentur.formatting import format_rupiah
 from lentur.pagination import Cursor
-from lentur.refunds.service import list_card_payments, list_upcoming_card_bookings
+from lentur.payments.queries import list_card_payments
+from lentur.refunds.service import list_upcoming_card_bookings
 from lentur.schemas import Identifier
 
 router = APIRouter(prefix="/member-cards")
