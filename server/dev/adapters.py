@@ -2,7 +2,7 @@
 
 from redis.asyncio import Redis
 
-from dev.fake_receipts import create_receipt_verifier
+from dev.fake_receipts import FakeReceiptVerifier
 from dev.fake_senders import FakeMailSender, FakePushSender
 from lentur.adapters import Adapters
 from lentur.inbox.transcription import create_transcriber
@@ -14,6 +14,6 @@ def create_dev_adapters(settings: Settings) -> Adapters:
     return Adapters(
         push_sender=FakePushSender(settings, redis),
         mail_sender=FakeMailSender(settings, redis),
-        receipt_verifier=create_receipt_verifier(),
+        receipt_verifier=FakeReceiptVerifier(settings),
         transcriber=create_transcriber(settings),
     )

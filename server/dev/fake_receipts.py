@@ -5,8 +5,7 @@ from datetime import timedelta
 
 from redis.asyncio import Redis
 
-from dev.settings import DevSettings
-from lentur.adapters import ReceiptState, ReceiptVerifier, VerifiedReceipt
+from lentur.adapters import ReceiptState, VerifiedReceipt
 from lentur.clock import get_current_time
 from lentur.settings import Settings
 
@@ -49,7 +48,3 @@ class FakeReceiptVerifier:
         """End the delay of `receipt` with `state`."""
         async with Redis.from_url(self.redis_url) as redis:
             await redis.set(f"{self.key_prefix}:state:{receipt}", state, ex=KEY_LIFETIME)
-
-
-def create_receipt_verifier() -> ReceiptVerifier:
-    return FakeReceiptVerifier(DevSettings())

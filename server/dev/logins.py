@@ -8,4 +8,3 @@ TEST_PASSWORD_HASH: str = password_context.copy(bcrypt_sha256__rounds=4).hash(TE
 
 OWNER_EMAIL = "owner@example.com"
 FRONT_DESK_EMAIL = "desk@example.com"
-TRAINER_EMAIL = "made@example.com"

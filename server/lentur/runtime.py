@@ -19,7 +19,7 @@ POOL_TIMEOUT_SECONDS = 10
 
 class Runtime:
     def __init__(self, settings: Settings, adapters: Adapters, *, is_pooled: bool = True) -> None:
-        """Pass `is_pooled=False` where the event loop lasts for one job or command."""
+        """With `is_pooled=False`, a worker or command holds no database connection while idle."""
         self.settings = settings
         self.adapters = adapters
         self.engine = (
