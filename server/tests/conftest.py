@@ -4,12 +4,15 @@ from datetime import UTC, datetime
 import httpx2
 import pytest
 import time_machine
+from sqlalchemy import select
 
+from dev.chat_factory import ChatFactory
 from dev.databases import delete_all_data, get_database_name, open_temporary_database
 from dev.factory import Factory
 from dev.settings import DevSettings
 from lentur.adapters import Adapters
 from lentur.main import create_app
+from lentur.notifications.models import Notification
 
 # Monday 08:00 in Canggu, 07:00 in Kemang.
 START_TIME = datetime(2027, 1, 11, tzinfo=UTC)
@@ -94,3 +97,21 @@ def reload_row(runtime):
             return await session.get(type(row), row.id)
 
     return fetch_current_row
+
+
+@pytest.fixture
+def chats(runtime):
+    return ChatFactory(runtime)
+
+
+@pytest.fixture
+async def thread(chats, client):
+    return await chats.create_thread(client.device)
+
+
+@pytest.fixture
+def list_notifications(fetch_all):
+    async def list_notifications_of_kind(kind, **column_values):
+        return await fetch_all(select(Notification).filter_by(kind=kind, **column_values))
+
+    return list_notifications_of_kind

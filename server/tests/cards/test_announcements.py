@@ -14,10 +14,10 @@ LAST_DAYS = [(Language.ENGLISH, "10 February 2027"), (Language.INDONESIAN, "10 F
 @pytest.mark.usefixtures("store")
 @pytest.mark.parametrize(("language", "last_day"), LAST_DAYS)
 async def test_receipt_states_the_price_and_the_last_day(
-    api, client, product, fetch_notifications, language, last_day
+    api, client, product, list_notifications, language, last_day
 ):
     await buy_card(api, client, product, receipt=build_receipt(product))
-    [row] = await fetch_notifications("card_activated")
+    [row] = await list_notifications("card_activated", channel="email")
 
     text = render_email(row.kind, language, row.context, row.email).text
 

@@ -35,25 +35,25 @@ async def test_card_expires_at_the_end_of_its_last_day(
     [("2027-02-03T08:59", 0), ("2027-02-03T09:00", 1), ("2027-02-11T00:00", 0)],
 )
 async def test_reminder_is_due_from_the_morning_seven_days_before_the_last_day(
-    run_job_at, fetch_notifications, time, expected_count
+    run_job_at, list_notifications, time, expected_count
 ):
     await run_job_at(time)
 
-    assert len(await fetch_notifications("card_expiring", "push")) == expected_count
+    assert len(await list_notifications("card_expiring", channel="push")) == expected_count
 
 
 @pytest.mark.usefixtures("card")
 async def test_reminder_is_sent_once_by_repeated_and_concurrent_runs(
-    run_job_at, fetch_notifications
+    run_job_at, list_notifications
 ):
     await asyncio.gather(run_job_at("2027-02-03T09:00"), run_job_at("2027-02-03T09:00"))
     await run_job_at("2027-02-04T09:00")
 
-    assert len(await fetch_notifications("card_expiring")) == 1
+    assert len(await list_notifications("card_expiring", channel="email")) == 1
 
 
 async def test_card_without_credits_gets_no_reminder(
-    client, factory, run_job_at, fetch_notifications
+    client, factory, run_job_at, list_notifications
 ):
     card = await factory.create_member_card(client.device.id, credits=1)
     class_session = await factory.create_class()
@@ -61,11 +61,11 @@ async def test_card_without_credits_gets_no_reminder(
 
     await run_job_at("2027-02-03T09:00")
 
-    assert await fetch_notifications("card_expiring") == []
+    assert await list_notifications("card_expiring", channel="email") == []
 
 
 async def test_extended_card_is_reminded_again(
-    card, factory, runtime, run_job_at, fetch_notifications
+    card, factory, runtime, run_job_at, list_notifications
 ):
     admin = await factory.create_account(Role.OWNER)
     await run_job_at("2027-02-03T09:00")
@@ -76,16 +76,16 @@ async def test_extended_card_is_reminded_again(
 
     await run_job_at("2027-03-03T09:00")
 
-    assert len(await fetch_notifications("card_expiring")) == 2
+    assert len(await list_notifications("card_expiring", channel="email")) == 2
 
 
 @pytest.mark.usefixtures("store")
 async def test_card_valid_for_a_week_gets_no_reminder_after_its_receipt(
-    api, client, factory, run_job_at, fetch_notifications
+    api, client, factory, run_job_at, list_notifications
 ):
     product = await factory.create_card_product(valid_days=6)
     await buy_card(api, client, product, receipt=build_receipt(product))
 
     await run_job_at("2027-01-11T10:00")
 
-    assert await fetch_notifications("card_expiring") == []
+    assert await list_notifications("card_expiring", channel="email") == []

@@ -54,10 +54,10 @@ async def test_activation_records_the_payment(api, client, product, fetch_all):
     assert (payment.amount, payment.method) == (650_000, "app_store")
 
 
-async def test_activation_mails_a_receipt(api, client, product, fetch_notifications):
+async def test_activation_mails_a_receipt(api, client, product, list_notifications):
     purchase = await buy_card(api, client, product, receipt=build_receipt(product))
 
-    [email] = await fetch_notifications("card_activated")
+    [email] = await list_notifications("card_activated", channel="email")
     assert email.email == "ana@example.com"
     assert email.context["payment_ref"] == purchase["paymentRef"]
 
@@ -172,7 +172,7 @@ async def test_concurrent_checks_grant_the_credits_once(
 
 
 async def test_late_decline_is_pushed(
-    api, client, product, runtime, store, clock, fetch_notifications
+    api, client, product, runtime, store, clock, list_notifications
 ):
     receipt = build_receipt(product, "delay")
     await buy_card(api, client, product, receipt=receipt)
@@ -181,7 +181,7 @@ async def test_late_decline_is_pushed(
     clock.shift(timedelta(minutes=5))
     await recheck_store_purchases(runtime)
 
-    [push] = await fetch_notifications("card_payment_declined", "push")
+    [push] = await list_notifications("card_payment_declined", channel="push")
     assert push.device_id == client.device.id
 
 

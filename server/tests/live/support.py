@@ -9,7 +9,7 @@ from websockets.exceptions import ConnectionClosed
 from lentur.adapters import Adapters
 from lentur.after_commit import PUBLIC_AUDIENCE, Effects, LiveEvent, LiveTopic
 from lentur.main import create_app
-from tests.notifications.processes import (
+from tests.processes import (
     WAIT_TIMEOUT_SECONDS,
     find_free_port,
     wait_for_port,

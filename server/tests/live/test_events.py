@@ -14,7 +14,7 @@ from tests.live.support import (
     subscribe,
     wait_for_close_code,
 )
-from tests.notifications.processes import (
+from tests.processes import (
     find_free_port,
     kill_process_group,
     run_module,

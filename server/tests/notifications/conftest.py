@@ -3,7 +3,6 @@ from aiosmtpd.controller import Controller
 
 from lentur.adapters import Adapters
 from tests.auth.support import create_trainer_headers
-from tests.notifications.processes import find_free_port
 from tests.notifications.support import (
     CLIENT_TOKEN,
     DEVICE_PATH,
@@ -13,6 +12,7 @@ from tests.notifications.support import (
     SmtpHandler,
     put_token,
 )
+from tests.processes import find_free_port
 
 
 @pytest.fixture

@@ -9,8 +9,8 @@ from lentur.delivery.service import deliver_emails
 from lentur.delivery.smtp_sender import create_mail_sender
 from lentur.notifications.attachments import create_qr_attachment
 from lentur.notifications.models import Channel, FailureReason
-from tests.notifications.processes import find_free_port
 from tests.notifications.support import SmtpHandler, select_notifications
+from tests.processes import find_free_port
 
 MESSAGE = MailMessage("ana@example.com", "Subject", "Text", "<p>Text</p>")
 

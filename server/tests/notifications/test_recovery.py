@@ -13,7 +13,8 @@ from lentur.clock import get_current_time
 from lentur.main import create_app
 from lentur.notifications.models import Channel, DeliveryStatus, Notification
 from tests.booking_requests import post_booking
-from tests.notifications.processes import (
+from tests.notifications.support import list_dev_push_types, select_notifications
+from tests.processes import (
     find_free_port,
     kill_process_group,
     run_module,
@@ -22,7 +23,6 @@ from tests.notifications.processes import (
     wait_for_port,
     wait_until,
 )
-from tests.notifications.support import list_dev_push_types, select_notifications
 
 
 class Deployment:

@@ -11,7 +11,7 @@ from lentur.bookings.models import Booking
 from lentur.cards.models import LedgerEntry, MemberCard
 from lentur.schedule.models import MAX_CAPACITY, ClassSession
 from tests.booking_requests import get_refusal, post_booking
-from tests.notifications.processes import WAIT_TIMEOUT_SECONDS, wait_until
+from tests.processes import WAIT_TIMEOUT_SECONDS, wait_until
 
 CLIENT_COUNT = MAX_CAPACITY
 CLASS_COUNT = 2

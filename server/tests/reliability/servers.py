@@ -13,7 +13,7 @@ import httpx2
 import time_machine
 
 from tests.conftest import START_TIME
-from tests.notifications.processes import (
+from tests.processes import (
     WAIT_TIMEOUT_SECONDS,
     find_free_port,
     run_module,

@@ -12,7 +12,7 @@ from lentur.adapters import Adapters
 from lentur.migrations.runner import migrate_database
 from lentur.runtime import Runtime
 from tests.live.support import open_socket, serve_api, wait_for_close_code
-from tests.notifications.processes import (
+from tests.processes import (
     find_free_port,
     kill_process_group,
 )

@@ -7,7 +7,7 @@ from sqlalchemy import text
 
 from dev.factory import CONTACT
 from tests.booking_requests import post_booking
-from tests.notifications.processes import wait_until
+from tests.processes import wait_until
 from tests.reliability.api_routes import API_ROUTES
 from tests.reliability.back_office_routes import BACK_OFFICE_ROUTES
 from tests.reliability.servers import open_api

@@ -13,7 +13,7 @@ from lentur.restore.transfer import transfer_records
 from lentur.schedule.models import ClassSession
 from lentur.schedule.service import lock_class
 from tests.booking_requests import get_refusal, post_booking, put_booking
-from tests.notifications.processes import wait_until
+from tests.processes import wait_until
 from tests.reliability.scenario import RESTORE_CODE, create_emailed_secrets
 
 BLOCKED_TRANSACTION_COUNT = text(

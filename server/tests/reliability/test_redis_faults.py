@@ -9,7 +9,7 @@ from dev.logins import TEST_PASSWORD
 from lentur.clock import get_current_time
 from tests.auth.support import build_bearer_headers
 from tests.booking_requests import post_booking
-from tests.notifications.processes import (
+from tests.processes import (
     find_free_port,
     kill_process_group,
     run_redis,

@@ -2,9 +2,7 @@ from dataclasses import replace
 from datetime import date, time
 
 import pytest
-from sqlalchemy import select
 
-from lentur.notifications.models import Notification
 from lentur.schedule.models import ClassSession, ClassType
 from lentur.schedule.service import CLASSES
 from lentur.timetable.cancellation import cancel_classes
@@ -97,11 +95,3 @@ async def substitute(factory, canggu):
 @pytest.fixture
 def timetable(runtime, canggu, trainer):
     return Timetable(runtime, canggu, trainer)
-
-
-@pytest.fixture
-def list_notifications(fetch_all):
-    async def list_notifications_of_kind(kind):
-        return await fetch_all(select(Notification).where(Notification.kind == kind))
-
-    return list_notifications_of_kind

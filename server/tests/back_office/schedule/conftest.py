@@ -3,16 +3,9 @@ import re
 
 import pytest
 
-from tests.timetable.conftest import (
-    canggu,
-    kemang,
-    list_notifications,
-    substitute,
-    timetable,
-    trainer,
-)
+from tests.timetable.conftest import canggu, kemang, substitute, timetable, trainer
 
-__all__ = ["canggu", "kemang", "list_notifications", "substitute", "timetable", "trainer"]
+__all__ = ["canggu", "kemang", "substitute", "timetable", "trainer"]
 
 
 @pytest.fixture

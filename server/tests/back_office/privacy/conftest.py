@@ -1,3 +1,0 @@
-from tests.inbox.conftest import chats, thread
-
-__all__ = ["chats", "thread"]
