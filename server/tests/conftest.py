@@ -82,12 +82,12 @@ async def client(factory):
 
 
 @pytest.fixture
-def fetch_all(runtime):
-    async def fetch_all_rows(statement):
+def fetch_rows(runtime):
+    async def fetch_scalars(statement):
         async with runtime.session_factory() as session:
             return (await session.scalars(statement)).all()
 
-    return fetch_all_rows
+    return fetch_scalars
 
 
 @pytest.fixture
@@ -110,8 +110,8 @@ async def thread(chats, client):
 
 
 @pytest.fixture
-def list_notifications(fetch_all):
+def list_notifications(fetch_rows):
     async def list_notifications_of_kind(kind, **column_values):
-        return await fetch_all(select(Notification).filter_by(kind=kind, **column_values))
+        return await fetch_rows(select(Notification).filter_by(kind=kind, **column_values))
 
     return list_notifications_of_kind

@@ -105,7 +105,9 @@ async def test_invited_owner_does_not_replace_the_last_owner(change_account, add
         await change_account(disable_account, owner)
 
 
-async def test_two_owners_disabling_each_other_leave_one(change_account, factory, owner, fetch_all):
+async def test_two_owners_disabling_each_other_leave_one(
+    change_account, factory, owner, fetch_rows
+):
     other_owner = await factory.create_account(Role.OWNER)
 
     await asyncio.gather(
@@ -114,7 +116,7 @@ async def test_two_owners_disabling_each_other_leave_one(change_account, factory
         return_exceptions=True,
     )
 
-    assert len(await fetch_all(select(Account).where(Account.active))) == 1
+    assert len(await fetch_rows(select(Account).where(Account.active))) == 1
 
 
 @pytest.mark.parametrize("password", ["too short", "x" * 129, "ten characters\0"])

@@ -35,8 +35,8 @@ async def test_email_is_trimmed_and_case_insensitive(log_in):
     assert (await log_in(email=" Made@Example.COM ")).status_code == 200
 
 
-async def test_refresh_token_is_stored_hashed(tokens, fetch_all):
-    assert await fetch_all(select(RefreshToken.token_hash)) == [hash_token(tokens["refreshToken"])]
+async def test_refresh_token_is_stored_hashed(tokens, fetch_rows):
+    assert await fetch_rows(select(RefreshToken.token_hash)) == [hash_token(tokens["refreshToken"])]
 
 
 @pytest.mark.parametrize(

@@ -24,8 +24,8 @@ LINK_PREFIX = "http://testserver/admin/password/"
 
 
 @pytest.fixture
-def list_emails(fetch_all):
-    return lambda: fetch_all(select(Notification).order_by(Notification.created_at))
+def list_emails(fetch_rows):
+    return lambda: fetch_rows(select(Notification).order_by(Notification.created_at))
 
 
 @pytest.fixture
@@ -66,10 +66,10 @@ async def test_invitation_link_sets_the_password(invite_trainer, redeem_link, lo
     assert (await log_in(password=NEW_PASSWORD)).status_code == 200
 
 
-async def test_link_is_stored_hashed(invite_trainer, fetch_all):
+async def test_link_is_stored_hashed(invite_trainer, fetch_rows):
     token = await invite_trainer()
 
-    assert await fetch_all(select(PasswordLink.token_hash)) == [hash_token(token)]
+    assert await fetch_rows(select(PasswordLink.token_hash)) == [hash_token(token)]
 
 
 async def test_link_works_once(invite_trainer, redeem_link):
@@ -192,7 +192,7 @@ async def test_each_email_holds_its_link(invite_trainer, request_reset, list_ema
 
 
 async def test_job_deletes_only_expired_links(
-    runtime, invite_trainer, request_reset, clock, fetch_all
+    runtime, invite_trainer, request_reset, clock, fetch_rows
 ):
     token = await invite_trainer()
     await request_reset()
@@ -200,4 +200,4 @@ async def test_job_deletes_only_expired_links(
 
     await delete_expired_credentials(runtime)
 
-    assert await fetch_all(select(PasswordLink.token_hash)) == [hash_token(token)]
+    assert await fetch_rows(select(PasswordLink.token_hash)) == [hash_token(token)]

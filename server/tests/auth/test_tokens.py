@@ -129,11 +129,11 @@ async def test_new_password_ends_existing_sign_ins(
     assert await get_refresh_status(api, refresh_headers) == 401
 
 
-async def test_job_deletes_only_expired_tokens(runtime, log_in, clock, fetch_all):
+async def test_job_deletes_only_expired_tokens(runtime, log_in, clock, fetch_rows):
     await log_in()
     clock.shift(REFRESH_TOKEN_LIFETIME + ONE_SECOND)
     await log_in()
 
     await delete_expired_credentials(runtime)
 
-    assert len(await fetch_all(select(RefreshToken))) == 1
+    assert len(await fetch_rows(select(RefreshToken))) == 1

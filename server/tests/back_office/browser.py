@@ -21,14 +21,14 @@ class Browser(httpx2.AsyncClient):
         response = await self.get("/admin/forgot-password")
         return re.search(r'name="csrf-token" content="([^"]+)"', response.text)[1]
 
-    async def submit(self, path, fields=None, **options):
+    async def submit_form(self, path, fields=None, **options):
         """Post `fields` as a form. `options` go to `post`: `files`, `follow_redirects`."""
         data = {"csrf_token": await self.get_csrf_token(), **(fields or {})}
         return await self.post(path, data=data, **options)
 
     async def sign_in(self, account, password=TEST_PASSWORD, path="/admin/sign-in"):
         self.account = account
-        return await self.submit(path, {"email": account.email, "password": password})
+        return await self.submit_form(path, {"email": account.email, "password": password})
 
 
 def strip_tags(markup):

@@ -21,9 +21,9 @@ async def trainer(factory, studio):
 
 
 @pytest.fixture
-def list_links(fetch_all):
+def list_links(fetch_rows):
     async def list_password_links():
-        notifications = await fetch_all(select(Notification).order_by(Notification.created_at))
+        notifications = await fetch_rows(select(Notification).order_by(Notification.created_at))
         return [notification.context["url"] for notification in notifications]
 
     return list_password_links
@@ -34,31 +34,33 @@ async def sign_in_to_app(api):
 
 
 async def test_invited_trainer_can_sign_in_to_the_app(owner, visitor, api, studio, list_links):
-    await owner.submit("/admin/trainers/new", TRAINER_FIELDS | {"studio_ids": studio.id})
+    await owner.submit_form("/admin/trainers/new", TRAINER_FIELDS | {"studio_ids": studio.id})
     [link] = await list_links()
 
-    await visitor.submit(link, PASSWORD_FIELDS)
+    await visitor.submit_form(link, PASSWORD_FIELDS)
 
     assert (await sign_in_to_app(api)).status_code == 200
 
 
 async def test_trainer_invitation_grants_no_back_office_access(owner, visitor, trainer, list_links):
-    await owner.submit(f"/admin/accounts/trainer/{trainer.id}/invite")
+    await owner.submit_form(f"/admin/accounts/trainer/{trainer.id}/invite")
     [link] = await list_links()
 
-    await visitor.submit(link, PASSWORD_FIELDS)
+    await visitor.submit_form(link, PASSWORD_FIELDS)
 
     assert get_location(await visitor.get("/admin/")) == "/admin/sign-in"
 
 
 async def test_trainer_needs_a_studio(owner, studio):
-    response = await owner.submit("/admin/trainers/new", TRAINER_FIELDS)
+    response = await owner.submit_form("/admin/trainers/new", TRAINER_FIELDS)
 
     assert get_field_error(response, "studio_ids") == "Choose at least one studio."
 
 
 async def test_duplicate_email_is_explained(owner, studio, trainer):
-    response = await owner.submit("/admin/trainers/new", TRAINER_FIELDS | {"studio_ids": studio.id})
+    response = await owner.submit_form(
+        "/admin/trainers/new", TRAINER_FIELDS | {"studio_ids": studio.id}
+    )
 
     assert "already has this email" in get_field_error(response, "email")
 
@@ -67,14 +69,14 @@ async def test_edit_to_a_duplicate_email_is_explained(owner, factory, studio, tr
     other = await factory.create_account()
     fields = TRAINER_FIELDS | {"studio_ids": studio.id}
 
-    response = await owner.submit(f"/admin/trainers/{other.id}", fields)
+    response = await owner.submit_form(f"/admin/trainers/{other.id}", fields)
 
     assert "already has this email" in get_field_error(response, "email")
 
 
 async def test_new_invitation_replaces_the_earlier_link(owner, visitor, trainer, list_links):
-    await owner.submit(f"/admin/accounts/trainer/{trainer.id}/invite")
-    await owner.submit(f"/admin/accounts/trainer/{trainer.id}/invite")
+    await owner.submit_form(f"/admin/accounts/trainer/{trainer.id}/invite")
+    await owner.submit_form(f"/admin/accounts/trainer/{trainer.id}/invite")
 
     responses = [await visitor.get(link) for link in await list_links()]
 
@@ -82,13 +84,13 @@ async def test_new_invitation_replaces_the_earlier_link(owner, visitor, trainer,
 
 
 async def test_issued_password_works_in_the_app(owner, api, trainer):
-    await owner.submit(f"/admin/trainers/{trainer.id}/password", PASSWORD_FIELDS)
+    await owner.submit_form(f"/admin/trainers/{trainer.id}/password", PASSWORD_FIELDS)
 
     assert (await sign_in_to_app(api)).status_code == 200
 
 
 async def test_trainer_without_classes_is_disabled(owner, trainer, reload_row):
-    await owner.submit(f"/admin/accounts/trainer/{trainer.id}/disable")
+    await owner.submit_form(f"/admin/accounts/trainer/{trainer.id}/disable")
 
     assert not (await reload_row(trainer)).active
 
@@ -96,7 +98,7 @@ async def test_trainer_without_classes_is_disabled(owner, trainer, reload_row):
 async def test_trainer_with_upcoming_classes_stays_enabled(owner, factory, trainer, reload_row):
     await factory.create_class(trainer_id=trainer.id)
 
-    response = await owner.submit(f"/admin/accounts/trainer/{trainer.id}/disable")
+    response = await owner.submit_form(f"/admin/accounts/trainer/{trainer.id}/disable")
 
     assert "teaches 1 upcoming class. Give them to another trainer" in get_page_text(response)
     assert (await reload_row(trainer)).active
@@ -106,7 +108,7 @@ async def test_trainer_keeps_a_studio_with_upcoming_classes(owner, factory, stud
     await factory.create_class(trainer_id=trainer.id, studio_id=studio.id)
     fields = TRAINER_FIELDS | {"studio_ids": (await factory.create_studio(name="Kemang")).id}
 
-    response = await owner.submit(f"/admin/trainers/{trainer.id}", fields)
+    response = await owner.submit_form(f"/admin/trainers/{trainer.id}", fields)
 
     assert "still has upcoming classes" in get_field_error(response, "studio_ids")
 
@@ -114,34 +116,34 @@ async def test_trainer_keeps_a_studio_with_upcoming_classes(owner, factory, stud
 async def test_disabled_trainer_is_enabled_again(owner, factory, reload_row):
     trainer = await factory.create_account(active=False)
 
-    await owner.submit(f"/admin/accounts/trainer/{trainer.id}/enable")
+    await owner.submit_form(f"/admin/accounts/trainer/{trainer.id}/enable")
 
     assert (await reload_row(trainer)).active
 
 
 async def test_invited_admin_is_signed_in_after_choosing_a_password(owner, visitor, list_links):
     fields = {"name": "Putu", "email": "putu@example.com", "role": "front_desk"}
-    await owner.submit("/admin/admins/new", fields)
+    await owner.submit_form("/admin/admins/new", fields)
     [link] = await list_links()
 
-    assert get_location(await visitor.submit(link, PASSWORD_FIELDS)) == "/admin/"
+    assert get_location(await visitor.submit_form(link, PASSWORD_FIELDS)) == "/admin/"
 
 
-async def test_admin_form_cannot_create_a_trainer(owner, fetch_all):
-    await owner.submit("/admin/admins/new", TRAINER_FIELDS | {"role": "trainer"})
+async def test_admin_form_cannot_create_a_trainer(owner, fetch_rows):
+    await owner.submit_form("/admin/admins/new", TRAINER_FIELDS | {"role": "trainer"})
 
-    assert await fetch_all(select(Account).where(Account.role == Role.TRAINER)) == []
+    assert await fetch_rows(select(Account).where(Account.role == Role.TRAINER)) == []
 
 
 async def test_disabled_admin_is_signed_out_at_once(owner, desk):
-    await owner.submit(f"/admin/accounts/admin/{desk.account.id}/disable")
+    await owner.submit_form(f"/admin/accounts/admin/{desk.account.id}/disable")
 
     assert get_location(await desk.get("/admin/")) == "/admin/sign-in"
 
 
 async def test_promotion_applies_to_the_next_request(owner, desk):
     fields = {"name": desk.account.name, "email": desk.account.email, "role": "owner"}
-    await owner.submit(f"/admin/admins/{desk.account.id}", fields)
+    await owner.submit_form(f"/admin/admins/{desk.account.id}", fields)
 
     assert (await desk.get("/admin/studios")).status_code == 200
 
@@ -149,6 +151,6 @@ async def test_promotion_applies_to_the_next_request(owner, desk):
 async def test_last_owner_cannot_be_demoted(owner):
     fields = {"name": owner.account.name, "email": owner.account.email, "role": "front_desk"}
 
-    response = await owner.submit(f"/admin/admins/{owner.account.id}", fields)
+    response = await owner.submit_form(f"/admin/admins/{owner.account.id}", fields)
 
     assert "at least one owner" in get_field_error(response, "role")

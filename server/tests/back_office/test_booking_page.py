@@ -26,7 +26,7 @@ def path(booking):
 @pytest.fixture
 async def check_in_response(desk, path, class_session, clock):
     clock.move_to(class_session.starts_at)
-    return await desk.submit(f"{path}/check-in?origin=class")
+    return await desk.submit_form(f"{path}/check-in?origin=class")
 
 
 async def test_desk_checks_a_booking_in(check_in_response, booking, reload_row):
@@ -38,17 +38,17 @@ async def test_check_in_returns_to_the_class_page(check_in_response, class_sessi
 
 
 async def test_early_check_in_is_explained(desk, path):
-    assert "opens an hour before" in get_page_text(await desk.submit(f"{path}/check-in"))
+    assert "opens an hour before" in get_page_text(await desk.submit_form(f"{path}/check-in"))
 
 
 async def test_check_in_is_undone(desk, check_in_response, path, booking, reload_row):
-    await desk.submit(f"{path}/undo-check-in")
+    await desk.submit_form(f"{path}/undo-check-in")
 
     assert (await reload_row(booking)).status is BookingStatus.CONFIRMED
 
 
 async def test_checked_in_booking_is_not_cancelled(desk, check_in_response, path):
-    assert "Undo the check-in first" in get_page_text(await desk.submit(f"{path}/cancel"))
+    assert "Undo the check-in first" in get_page_text(await desk.submit_form(f"{path}/cancel"))
 
 
 async def test_opening_the_cancel_page_changes_nothing(desk, path, booking, reload_row):
@@ -57,7 +57,7 @@ async def test_opening_the_cancel_page_changes_nothing(desk, path, booking, relo
 
 
 async def test_cancellation_frees_the_spot(desk, path, class_session, reload_row):
-    await desk.submit(f"{path}/cancel")
+    await desk.submit_form(f"{path}/cancel")
 
     assert (await reload_row(class_session)).booked_count == 0
 
@@ -65,13 +65,13 @@ async def test_cancellation_frees_the_spot(desk, path, class_session, reload_row
 async def test_party_and_extras_are_changed(desk, factory, path, booking, reload_row):
     mat = await factory.create_service(booking.class_session.studio_id)
 
-    await desk.submit(f"{path}/change", {"party_size": "2", f"extra_{mat.id}": "1"})
+    await desk.submit_form(f"{path}/change", {"party_size": "2", f"extra_{mat.id}": "1"})
 
     assert (await reload_row(booking)).total == 320_000
 
 
 async def test_refused_change_leaves_the_spots_as_they_were(desk, path, class_session, reload_row):
-    response = await desk.submit(f"{path}/change", {"party_size": "4"})
+    response = await desk.submit_form(f"{path}/change", {"party_size": "4"})
 
     assert get_field_error(response, "party_size") == "This class only has room for 3."
     assert (await reload_row(class_session)).booked_count == 1
@@ -91,7 +91,7 @@ async def test_booking_moves_at_the_price_of_its_new_class(
 ):
     target = await factory.create_class(price=200_000)
 
-    await desk.submit(f"{path}/change?to={target.id}", {"party_size": "1"})
+    await desk.submit_form(f"{path}/change?to={target.id}", {"party_size": "1"})
 
     moved = await reload_row(booking)
     assert (moved.session_id, moved.total) == (target.id, 200_000)
@@ -103,7 +103,7 @@ async def test_refused_move_leaves_the_booking_in_its_class(
     target = await factory.create_class(capacity=1)
     await factory.create_booking(target.id)
 
-    response = await desk.submit(f"{path}/change?to={target.id}", {"party_size": "1"})
+    response = await desk.submit_form(f"{path}/change?to={target.id}", {"party_size": "1"})
 
     assert get_field_error(response, "party_size") == "This class is full."
     assert (await reload_row(booking)).session_id == booking.session_id
@@ -136,16 +136,16 @@ async def test_card_of_a_friend_is_found_by_phone(desk, factory, path):
 async def test_applied_card_pays_for_the_class(desk, factory, path):
     card = await factory.create_member_card(None)
 
-    response = await desk.submit(f"{path}/card/{card.id}/apply")
+    response = await desk.submit_form(f"{path}/card/{card.id}/apply")
 
     assert "Flex 5 1 credit Total Rp 0" in get_page_text(response)
 
 
 async def test_removed_card_gets_its_credit_back(desk, factory, path, reload_row):
     card = await factory.create_member_card(None)
-    await desk.submit(f"{path}/card/{card.id}/apply")
+    await desk.submit_form(f"{path}/card/{card.id}/apply")
 
-    await desk.submit(f"{path}/card/remove")
+    await desk.submit_form(f"{path}/card/remove")
 
     assert (await reload_row(card)).credits_left == 5
 
@@ -154,6 +154,6 @@ async def test_card_that_expires_before_the_class_is_explained(desk, factory, pa
     expires_at = class_session.starts_at - timedelta(hours=1)
     card = await factory.create_member_card(None, expires_at=expires_at)
 
-    response = await desk.submit(f"{path}/card/{card.id}/apply")
+    response = await desk.submit_form(f"{path}/card/{card.id}/apply")
 
     assert "expires before this class" in get_page_text(response)

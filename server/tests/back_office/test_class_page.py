@@ -27,38 +27,38 @@ async def class_session(factory):
 
 
 def submit_booking(desk, class_session, **fields):
-    return desk.submit(f"/admin/classes/{class_session.id}/book", BOOKING_FIELDS | fields)
+    return desk.submit_form(f"/admin/classes/{class_session.id}/book", BOOKING_FIELDS | fields)
 
 
 async def get_class_text(desk, class_session):
     return get_page_text(await desk.get(f"/admin/classes/{class_session.id}"))
 
 
-async def test_desk_books_with_extras_and_no_email(desk, factory, class_session, fetch_all):
+async def test_desk_books_with_extras_and_no_email(desk, factory, class_session, fetch_rows):
     mat = await factory.create_service(class_session.studio_id)
 
     await submit_booking(
         desk, class_session, party_size="2", guest_names="Budi", **{f"extra_{mat.id}": "2"}
     )
 
-    [booking] = await fetch_all(select(Booking))
+    [booking] = await fetch_rows(select(Booking))
     assert (booking.total, booking.guest_names, booking.email) == (340_000, ["Budi"], None)
 
 
-async def test_double_submit_books_once(desk, class_session, fetch_all):
+async def test_double_submit_books_once(desk, class_session, fetch_rows):
     responses = await asyncio.gather(
         submit_booking(desk, class_session), submit_booking(desk, class_session)
     )
 
-    [booking] = await fetch_all(select(Booking))
+    [booking] = await fetch_rows(select(Booking))
     assert {get_location(response) for response in responses} == {f"/admin/bookings/{booking.id}"}
 
 
-async def test_reused_form_books_the_next_client(desk, class_session, fetch_all):
+async def test_reused_form_books_the_next_client(desk, class_session, fetch_rows):
     await submit_booking(desk, class_session)
     await submit_booking(desk, class_session, name="Budi Santoso")
 
-    assert len(await fetch_all(select(Booking))) == 2
+    assert len(await fetch_rows(select(Booking))) == 2
 
 
 async def test_each_form_has_its_own_idempotency_key(desk, class_session):
@@ -101,14 +101,14 @@ async def test_ended_class_cannot_be_booked(desk, class_session, clock):
 
 @pytest.mark.parametrize("fields", [{}, {"phone": "+61412345678", "email": "ANA@example.com"}])
 async def test_card_of_the_phone_or_email_is_offered_first(
-    desk, factory, class_session, fetch_all, fields
+    desk, factory, class_session, fetch_rows, fields
 ):
     await factory.create_member_card(None)
 
     response = await submit_booking(desk, class_session, **fields)
 
     assert "Flex 5 of Ana Putri, 5 credits left" in get_page_text(response)
-    assert await fetch_all(select(Booking)) == []
+    assert await fetch_rows(select(Booking)) == []
 
 
 async def test_chosen_card_pays(desk, factory, class_session, reload_row):
@@ -120,23 +120,23 @@ async def test_chosen_card_pays(desk, factory, class_session, reload_row):
 
 
 async def test_double_submit_with_the_last_credit_books_once(
-    desk, factory, class_session, fetch_all
+    desk, factory, class_session, fetch_rows
 ):
     card = await factory.create_member_card(None, credits=1)
     await submit_booking(desk, class_session, member_card_id=card.id)
 
     response = await submit_booking(desk, class_session, member_card_id=card.id)
 
-    [booking] = await fetch_all(select(Booking))
+    [booking] = await fetch_rows(select(Booking))
     assert get_location(response) == f"/admin/bookings/{booking.id}"
 
 
-async def test_offered_card_can_be_declined(desk, factory, class_session, fetch_all):
+async def test_offered_card_can_be_declined(desk, factory, class_session, fetch_rows):
     await factory.create_member_card(None)
 
     await submit_booking(desk, class_session, member_card_id="none")
 
-    assert await fetch_all(select(Booking.total)) == [150_000]
+    assert await fetch_rows(select(Booking.total)) == [150_000]
 
 
 async def test_card_of_another_client_is_not_spent(desk, factory, class_session, reload_row):
@@ -153,14 +153,14 @@ async def test_card_that_does_not_cover_the_class_is_not_offered(desk, factory, 
     assert "Ana Putri is booked" in get_page_text(await submit_booking(desk, class_session))
 
 
-async def test_admin_in_jakarta_books_a_class_in_bali_time(desk, factory, fetch_all):
+async def test_admin_in_jakarta_books_a_class_in_bali_time(desk, factory, fetch_rows):
     jakarta = await factory.create_studio(name="Kemang", timezone="Asia/Jakarta")
     await desk.get(f"/admin/schedule?studio={jakarta.id}")
     bali_class = await factory.create_class(starts_at=datetime(2027, 1, 11, 23, tzinfo=UTC))
 
     response = await submit_booking(desk, bali_class, email="ana@example.com")
 
-    rows = {(row.kind, row.channel): row for row in await fetch_all(select(Notification))}
+    rows = {(row.kind, row.channel): row for row in await fetch_rows(select(Notification))}
     push = rows["trainer_new_booking", Channel.PUSH]
     email = rows["booking_confirmed", Channel.EMAIL]
     assert "Tue 12 Jan, 07:00 WITA" in get_page_text(response)
@@ -173,7 +173,7 @@ async def test_admin_in_jakarta_books_a_class_in_bali_time(desk, factory, fetch_
 async def test_counts_are_people_without_cancelled_bookings(desk, factory, class_session):
     await factory.create_booking(class_session.id, party_size=2)
     cancelled = await factory.create_booking(class_session.id)
-    await desk.submit(f"/admin/bookings/{cancelled.id}/cancel")
+    await desk.submit_form(f"/admin/bookings/{cancelled.id}/cancel")
 
     text = await get_class_text(desk, class_session)
 
@@ -207,7 +207,9 @@ async def test_waitlist_is_listed(desk, class_session, waitlist_entry):
 
 
 async def test_waitlist_entry_is_removed(desk, class_session, waitlist_entry):
-    await desk.submit(f"/admin/classes/{class_session.id}/waitlist/{waitlist_entry['id']}/remove")
+    await desk.submit_form(
+        f"/admin/classes/{class_session.id}/waitlist/{waitlist_entry['id']}/remove"
+    )
 
     assert "Citra Dewi" not in await get_class_text(desk, class_session)
 

@@ -26,18 +26,18 @@ def create_admin(runtime, database_url):
     return run_command
 
 
-async def test_created_admin_is_an_owner_who_can_sign_in(create_admin, visitor, fetch_all):
+async def test_created_admin_is_an_owner_who_can_sign_in(create_admin, visitor, fetch_rows):
     await create_admin()
 
-    [admin] = await fetch_all(select(Account))
+    [admin] = await fetch_rows(select(Account))
     assert (admin.role, admin.email) == (Role.OWNER, "ayu@example.com")
     assert get_location(await visitor.sign_in(admin, PASSWORD)) == "/admin/"
 
 
-async def test_short_password_creates_no_admin(create_admin, fetch_all):
+async def test_short_password_creates_no_admin(create_admin, fetch_rows):
     result = await create_admin(password="short")
 
-    assert (result.exit_code, await fetch_all(select(Account))) == (1, [])
+    assert (result.exit_code, await fetch_rows(select(Account))) == (1, [])
 
 
 async def test_invalid_email_is_explained(create_admin):

@@ -60,12 +60,14 @@ async def test_card_page_offers_no_change(owner, card, action):
 
 @pytest.mark.parametrize("action", CARD_CHANGES)
 async def test_change_of_the_card_is_refused(owner, card, action):
-    response = await owner.submit(f"/admin/member-cards/{card.id}/{action}", CARD_CHANGES[action])
+    response = await owner.submit_form(
+        f"/admin/member-cards/{card.id}/{action}", CARD_CHANGES[action]
+    )
 
     assert "data is erased, so the card cannot be changed" in get_page_text(response)
 
 
 async def test_cancelling_the_no_show_does_not_reactivate_the_card(desk, booking, card, reload_row):
-    await desk.submit(f"/admin/bookings/{booking.id}/cancel")
+    await desk.submit_form(f"/admin/bookings/{booking.id}/cancel")
 
     assert (await reload_row(card)).status is CardStatus.EXPIRED

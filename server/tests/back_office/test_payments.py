@@ -19,8 +19,8 @@ async def path(factory):
 @pytest.fixture
 async def cancelled_path(desk, path):
     """The page of a booking that was paid and then cancelled."""
-    await desk.submit(f"{path}/payment", PAYMENT_FIELDS)
-    await desk.submit(f"{path}/cancel")
+    await desk.submit_form(f"{path}/payment", PAYMENT_FIELDS)
+    await desk.submit_form(f"{path}/cancel")
     return path
 
 
@@ -29,30 +29,30 @@ async def test_payment_form_proposes_the_amount_due(desk, path):
 
 
 async def test_payment_is_listed_with_its_method_and_taker(desk, path):
-    response = await desk.submit(f"{path}/payment", PAYMENT_FIELDS)
+    response = await desk.submit_form(f"{path}/payment", PAYMENT_FIELDS)
 
     assert "QRIS Mon 11 Jan, 08:00 WITA · Putu Ariani Rp 150.000" in get_page_text(response)
 
 
 async def test_part_payment_leaves_the_rest_due(desk, path):
-    response = await desk.submit(f"{path}/payment", PAYMENT_FIELDS | {"amount": "100,000"})
+    response = await desk.submit_form(f"{path}/payment", PAYMENT_FIELDS | {"amount": "100,000"})
 
     assert "Paid Rp 100.000 Due Rp 50.000" in get_page_text(response)
 
 
-async def test_double_submit_records_one_payment(desk, path, fetch_all):
+async def test_double_submit_records_one_payment(desk, path, fetch_rows):
     fields = PAYMENT_FIELDS | {"amount": "50.000"}
 
-    await asyncio.gather(*[desk.submit(f"{path}/payment", fields) for _ in range(2)])
+    await asyncio.gather(*[desk.submit_form(f"{path}/payment", fields) for _ in range(2)])
 
-    assert await fetch_all(select(Payment.amount)) == [50_000]
+    assert await fetch_rows(select(Payment.amount)) == [50_000]
 
 
 async def test_stale_form_is_shown_again_with_the_current_amount_due(desk, path):
     fields = PAYMENT_FIELDS | {"amount": "50.000"}
-    await desk.submit(f"{path}/payment", fields)
+    await desk.submit_form(f"{path}/payment", fields)
 
-    response = await desk.submit(f"{path}/payment", fields)
+    response = await desk.submit_form(f"{path}/payment", fields)
 
     assert "the amount due has just changed" in get_page_text(response)
     assert get_input_value(response, "expected_amount_due") == "100000"
@@ -67,7 +67,7 @@ async def test_stale_form_is_shown_again_with_the_current_amount_due(desk, path)
     ],
 )
 async def test_unusable_payment_is_explained(desk, path, field_name, value, error):
-    response = await desk.submit(f"{path}/payment", PAYMENT_FIELDS | {field_name: value})
+    response = await desk.submit_form(f"{path}/payment", PAYMENT_FIELDS | {field_name: value})
 
     assert get_field_error(response, field_name) == error
 
@@ -81,13 +81,15 @@ async def test_only_an_owner_is_offered_the_refund(owner, desk, cancelled_path):
     assert "/refund" not in (await desk.get(cancelled_path)).text
 
 
-async def test_refund_is_a_negative_payment(owner, cancelled_path, fetch_all):
-    await owner.submit(f"{cancelled_path}/refund", REFUND_FIELDS)
+async def test_refund_is_a_negative_payment(owner, cancelled_path, fetch_rows):
+    await owner.submit_form(f"{cancelled_path}/refund", REFUND_FIELDS)
 
-    assert sorted(await fetch_all(select(Payment.amount))) == [-150_000, 150_000]
+    assert sorted(await fetch_rows(select(Payment.amount))) == [-150_000, 150_000]
 
 
 async def test_refund_cannot_exceed_the_payments(owner, cancelled_path):
-    response = await owner.submit(f"{cancelled_path}/refund", REFUND_FIELDS | {"amount": "150.001"})
+    response = await owner.submit_form(
+        f"{cancelled_path}/refund", REFUND_FIELDS | {"amount": "150.001"}
+    )
 
     assert get_field_error(response, "amount") == "That is more than was paid."

@@ -54,7 +54,7 @@ async def test_unusable_query_is_refused(desk, query):
 
 
 async def test_nul_in_a_form_is_refused(owner):
-    assert (await owner.submit("/admin/studios/new", {"name": "Ca\0nggu"})).status_code == 400
+    assert (await owner.submit_form("/admin/studios/new", {"name": "Ca\0nggu"})).status_code == 400
 
 
 async def test_body_that_is_not_a_form_is_refused(owner):
@@ -66,11 +66,15 @@ async def test_body_that_is_not_a_form_is_refused(owner):
 
 
 async def test_oversized_form_is_refused(owner):
-    assert (await owner.submit("/admin/studios/new", {"name": "a" * 70_000})).status_code == 413
+    assert (
+        await owner.submit_form("/admin/studios/new", {"name": "a" * 70_000})
+    ).status_code == 413
 
 
 async def test_file_in_a_text_field_counts_as_missing(owner):
-    response = await owner.submit("/admin/studios/new", files={"name": ("name.txt", b"Canggu")})
+    response = await owner.submit_form(
+        "/admin/studios/new", files={"name": ("name.txt", b"Canggu")}
+    )
 
     assert get_field_error(response, "name") == "Fill in this field."
 

@@ -17,13 +17,13 @@ async def mat(factory, studio):
 
 def add_service(owner, studio, name="Towel", unit_price="Rp 15.000"):
     fields = {"name": name, "unit_price": unit_price}
-    return owner.submit(f"/admin/services/new?studio={studio.id}", fields)
+    return owner.submit_form(f"/admin/services/new?studio={studio.id}", fields)
 
 
-async def test_service_is_created_with_the_typed_price(owner, studio, fetch_all):
+async def test_service_is_created_with_the_typed_price(owner, studio, fetch_rows):
     await add_service(owner, studio)
 
-    [service] = await fetch_all(select(Service))
+    [service] = await fetch_rows(select(Service))
     assert (service.name, service.unit_price, service.studio_id) == ("Towel", 15_000, studio.id)
 
 
@@ -48,14 +48,14 @@ async def test_new_price_leaves_bookings_as_they_are(owner, factory, studio, mat
     services = [{"service_id": mat.id, "qty": 1}]
     booking = await factory.create_booking(class_session.id, services=services)
 
-    await owner.submit(f"/admin/services/{mat.id}", {"name": "Mat", "unit_price": "50.000"})
+    await owner.submit_form(f"/admin/services/{mat.id}", {"name": "Mat", "unit_price": "50.000"})
 
     assert "Mat Rp 50.000" in get_page_text(await owner.get("/admin/services"))
     assert "1 × Mat Rp 20.000" in get_page_text(await owner.get(f"/admin/bookings/{booking.id}"))
 
 
 async def test_service_is_deactivated(owner, mat, reload_row):
-    await owner.submit(f"/admin/services/{mat.id}/deactivate")
+    await owner.submit_form(f"/admin/services/{mat.id}/deactivate")
 
     assert not (await reload_row(mat)).active
 
@@ -63,7 +63,7 @@ async def test_service_is_deactivated(owner, mat, reload_row):
 async def test_service_is_activated_again(owner, factory, studio, reload_row):
     service = await factory.create_service(studio.id, active=False)
 
-    await owner.submit(f"/admin/services/{service.id}/activate")
+    await owner.submit_form(f"/admin/services/{service.id}/activate")
 
     assert (await reload_row(service)).active
 

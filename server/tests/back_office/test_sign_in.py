@@ -13,10 +13,10 @@ NEW_PASSWORD_FIELDS = {"password": NEW_PASSWORD, "confirmation": NEW_PASSWORD}
 
 
 @pytest.fixture
-def request_link(visitor, fetch_all):
+def request_link(visitor, fetch_rows):
     async def request_password_link(account):
-        await visitor.submit("/admin/forgot-password", {"email": account.email})
-        [notification] = await fetch_all(select(Notification))
+        await visitor.submit_form("/admin/forgot-password", {"email": account.email})
+        [notification] = await fetch_rows(select(Notification))
         return notification.context["url"]
 
     return request_password_link
@@ -74,33 +74,33 @@ async def test_sign_in_never_leaves_the_back_office(visitor, factory, next_path)
 
 
 async def test_sign_out_ends_the_session(desk):
-    await desk.submit("/admin/sign-out")
+    await desk.submit_form("/admin/sign-out")
 
     assert get_location(await desk.get("/admin/")) == "/admin/sign-in"
 
 
 async def test_forgot_password_does_not_reveal_an_unknown_email(visitor, desk):
-    known = await visitor.submit("/admin/forgot-password", {"email": desk.account.email})
-    unknown = await visitor.submit("/admin/forgot-password", {"email": "nobody@example.com"})
+    known = await visitor.submit_form("/admin/forgot-password", {"email": desk.account.email})
+    unknown = await visitor.submit_form("/admin/forgot-password", {"email": "nobody@example.com"})
 
     assert get_page_text(known) == get_page_text(unknown)
 
 
 async def test_password_link_sets_the_password(visitor, desk, request_link):
-    await visitor.submit(await request_link(desk.account), NEW_PASSWORD_FIELDS)
+    await visitor.submit_form(await request_link(desk.account), NEW_PASSWORD_FIELDS)
 
     assert get_location(await desk.sign_in(desk.account, NEW_PASSWORD)) == "/admin/"
 
 
 async def test_password_reset_ends_other_sign_ins(visitor, desk, request_link):
-    await visitor.submit(await request_link(desk.account), NEW_PASSWORD_FIELDS)
+    await visitor.submit_form(await request_link(desk.account), NEW_PASSWORD_FIELDS)
 
     assert get_location(await desk.get("/admin/")) == "/admin/sign-in"
 
 
 async def test_password_link_works_once(visitor, desk, request_link):
     link = await request_link(desk.account)
-    await visitor.submit(link, NEW_PASSWORD_FIELDS)
+    await visitor.submit_form(link, NEW_PASSWORD_FIELDS)
 
     assert "This link no longer works" in get_page_text(await visitor.get(link))
 
@@ -134,6 +134,6 @@ async def test_unusable_password_is_explained(
 ):
     fields = {"password": password, "confirmation": confirmation}
 
-    response = await visitor.submit(await request_link(desk.account), fields)
+    response = await visitor.submit_form(await request_link(desk.account), fields)
 
     assert get_field_error(response, field_name) == error

@@ -19,7 +19,7 @@ async def paid_booking(desk, factory):
     """A party of 2 that has paid Rp 100.000 of Rp 300.000 in cash."""
     booking = await factory.create_booking((await factory.create_class()).id, party_size=2)
     fields = {"amount": "100.000", "method": "cash", "expected_amount_due": "300000"}
-    await desk.submit(f"/admin/bookings/{booking.id}/payment", fields)
+    await desk.submit_form(f"/admin/bookings/{booking.id}/payment", fields)
     return booking
 
 
@@ -50,7 +50,7 @@ async def test_checklist_ends_with_the_first_class(owner, factory):
 
 async def test_class_shows_its_counts_and_amount_to_collect(desk, paid_booking, clock):
     clock.move_to(paid_booking.class_session.starts_at - timedelta(minutes=5))
-    await desk.submit(f"/admin/bookings/{paid_booking.id}/check-in")
+    await desk.submit_form(f"/admin/bookings/{paid_booking.id}/check-in")
 
     assert "11:00 Deep Stretch Made Wirawan 2/10 2 Rp 200.000" in await get_today_text(desk)
 
@@ -81,7 +81,7 @@ async def test_nothing_needs_attention_on_an_ordinary_day(desk, paid_booking):
 
 
 async def test_refund_owed_needs_attention(desk, paid_booking):
-    await desk.submit(f"/admin/bookings/{paid_booking.id}/cancel")
+    await desk.submit_form(f"/admin/bookings/{paid_booking.id}/cancel")
 
     assert "Ana Putri is owed a refund of Rp 100.000" in await get_today_text(desk)
 
@@ -100,7 +100,7 @@ async def test_failed_delivery_shows_its_cause(desk, failed_delivery):
     ("action", "status"), [("retry", DeliveryStatus.PENDING), ("dismiss", DeliveryStatus.DROPPED)]
 )
 async def test_failed_delivery_is_resolved(desk, failed_delivery, reload_row, action, status):
-    await desk.submit(f"/admin/deliveries/{action}")
+    await desk.submit_form(f"/admin/deliveries/{action}")
 
     assert (await reload_row(failed_delivery)).status is status
 

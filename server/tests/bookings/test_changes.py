@@ -86,10 +86,10 @@ async def test_move_shifts_the_spots(api, client, booking, class_session, other_
     assert await get_spots_left(api, other_class) == 1
 
 
-async def test_move_shifts_the_reminder(api, client, booking, other_class, fetch_all):
+async def test_move_shifts_the_reminder(api, client, booking, other_class, fetch_rows):
     await put_booking(api, client, booking, sessionId=other_class.id)
 
-    due_times = await fetch_all(select(Notification.due_at).filter_by(kind="class_reminder"))
+    due_times = await fetch_rows(select(Notification.due_at).filter_by(kind="class_reminder"))
     assert due_times == [other_class.starts_at - timedelta(hours=2)]
 
 
@@ -127,12 +127,12 @@ async def test_opposite_moves_at_once_both_succeed(api, client, factory, booking
     assert await get_spots_left(api, other_class) == 1
 
 
-async def test_repeated_change_notifies_the_client_once(api, client, booking, fetch_all):
+async def test_repeated_change_notifies_the_client_once(api, client, booking, fetch_rows):
     await put_booking(api, client, booking, partySize=3)
 
     await put_booking(api, client, booking, partySize=3)
 
-    channels = await fetch_all(select(Notification.channel).filter_by(kind="booking_changed"))
+    channels = await fetch_rows(select(Notification.channel).filter_by(kind="booking_changed"))
     assert sorted(channels) == ["email", "push"]
 
 

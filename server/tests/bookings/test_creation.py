@@ -172,12 +172,12 @@ async def book_at_desk(runtime, class_session):
         await create_desk_booking(session, request)
 
 
-async def test_desk_books_a_walk_in_after_the_start(runtime, class_session, clock, fetch_all):
+async def test_desk_books_a_walk_in_after_the_start(runtime, class_session, clock, fetch_rows):
     clock.move_to(class_session.starts_at + timedelta(minutes=10))
 
     await book_at_desk(runtime, class_session)
 
-    assert await fetch_all(select(Booking.name)) == ["Budi"]
+    assert await fetch_rows(select(Booking.name)) == ["Budi"]
 
 
 async def test_desk_cannot_book_after_the_end(runtime, class_session, clock):

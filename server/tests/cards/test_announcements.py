@@ -26,10 +26,10 @@ async def test_receipt_states_the_price_and_the_last_day(
 
 
 @pytest.mark.parametrize(("language", "last_day"), LAST_DAYS)
-async def test_reminder_states_the_last_day(card, runtime, fetch_all, language, last_day):
+async def test_reminder_states_the_last_day(card, runtime, fetch_rows, language, last_day):
     async with runtime.open_transaction() as session:
         send_expiry_reminder(session, card)
-    [row] = await fetch_all(select(Notification).filter_by(channel="email"))
+    [row] = await fetch_rows(select(Notification).filter_by(channel="email"))
 
     assert last_day in render_email(row.kind, language, row.context, row.email).subject
     _, push_body = render_push(row.kind, language, row.context)

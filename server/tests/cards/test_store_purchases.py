@@ -47,10 +47,10 @@ async def test_validity_ends_at_midnight_in_jakarta(api, client, product):
     assert purchase["card"]["expiresAt"] == "2027-02-10T17:00:00Z"
 
 
-async def test_activation_records_the_payment(api, client, product, fetch_all):
+async def test_activation_records_the_payment(api, client, product, fetch_rows):
     await buy_card(api, client, product, receipt=build_receipt(product))
 
-    [payment] = await fetch_all(select(Payment))
+    [payment] = await fetch_rows(select(Payment))
     assert (payment.amount, payment.method) == (650_000, "app_store")
 
 
@@ -62,17 +62,17 @@ async def test_activation_mails_a_receipt(api, client, product, list_notificatio
     assert email.context["payment_ref"] == purchase["paymentRef"]
 
 
-async def test_settled_purchase_keeps_no_receipt(api, client, product, fetch_all):
+async def test_settled_purchase_keeps_no_receipt(api, client, product, fetch_rows):
     await buy_card(api, client, product, receipt=build_receipt(product))
 
-    assert await fetch_all(select(CardPurchase.receipt)) == [None]
+    assert await fetch_rows(select(CardPurchase.receipt)) == [None]
 
 
-async def test_declined_payment_leaves_no_card(api, client, product, fetch_all):
+async def test_declined_payment_leaves_no_card(api, client, product, fetch_rows):
     purchase = await buy_card(api, client, product, receipt=build_receipt(product, "decline"))
 
     assert (purchase["status"], purchase["card"]) == ("declined", None)
-    assert await fetch_all(select(MemberCard)) == []
+    assert await fetch_rows(select(MemberCard)) == []
 
 
 async def test_receipt_that_the_store_does_not_know_is_declined(api, client, product):
@@ -107,15 +107,15 @@ async def test_replayed_receipt_activates_no_second_card(api, client, product):
 
 
 async def test_receipt_sent_by_several_devices_at_once_activates_one_card(
-    api, factory, product, fetch_all
+    api, factory, product, fetch_rows
 ):
     receipt = build_receipt(product)
     clients = [await factory.create_client() for _ in range(8)]
 
     await asyncio.gather(*(buy_card(api, other, product, receipt=receipt) for other in clients))
 
-    assert await fetch_all(select(MemberCard.credits_left)) == [5]
-    assert await fetch_all(select(Payment.amount)) == [650_000]
+    assert await fetch_rows(select(MemberCard.credits_left)) == [5]
+    assert await fetch_rows(select(Payment.amount)) == [650_000]
 
 
 async def test_copy_of_a_pending_receipt_cannot_take_its_payment(api, client, factory, product):
@@ -157,7 +157,7 @@ async def test_payment_that_settles_at_minute_five_gives_one_active_card(
 
 
 async def test_concurrent_checks_grant_the_credits_once(
-    api, client, product, runtime, store, fetch_all
+    api, client, product, runtime, store, fetch_rows
 ):
     receipt = build_receipt(product, "delay")
     purchase = await buy_card(api, client, product, receipt=receipt)
@@ -167,8 +167,8 @@ async def test_concurrent_checks_grant_the_credits_once(
         *(receipts.check_store_purchase(runtime, purchase["paymentRef"]) for _ in range(8))
     )
 
-    assert await fetch_all(select(MemberCard.credits_left)) == [5]
-    assert await fetch_all(select(Payment.amount)) == [650_000]
+    assert await fetch_rows(select(MemberCard.credits_left)) == [5]
+    assert await fetch_rows(select(Payment.amount)) == [650_000]
 
 
 async def test_late_decline_is_pushed(

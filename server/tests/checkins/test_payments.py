@@ -21,10 +21,10 @@ async def test_payment_lowers_the_amount_due(post_payment):
     assert (await post_payment()).json() == {"amountDue": 350_000}
 
 
-async def test_payment_records_the_method_and_the_trainer(post_payment, class_session, fetch_all):
+async def test_payment_records_the_method_and_the_trainer(post_payment, class_session, fetch_rows):
     await post_payment()
 
-    [payment] = await fetch_all(select(Payment))
+    [payment] = await fetch_rows(select(Payment))
 
     assert (payment.method, payment.taken_by_id) == ("qris", class_session.trainer_id)
 

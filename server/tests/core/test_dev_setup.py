@@ -17,23 +17,23 @@ async def seed_one_week(runtime):
         await seed_database(session, past_days=1, future_days=6)
 
 
-async def test_seeding_twice_duplicates_nothing(runtime, fetch_all):
+async def test_seeding_twice_duplicates_nothing(runtime, fetch_rows):
     await seed_one_week(runtime)
-    booking_ids = await fetch_all(select(Booking.id).order_by(Booking.id))
+    booking_ids = await fetch_rows(select(Booking.id).order_by(Booking.id))
 
     await seed_one_week(runtime)
 
     assert booking_ids
-    assert await fetch_all(select(Booking.id).order_by(Booking.id)) == booking_ids
+    assert await fetch_rows(select(Booking.id).order_by(Booking.id)) == booking_ids
 
 
-async def test_seeding_later_extends_the_timetable(runtime, fetch_all, clock):
+async def test_seeding_later_extends_the_timetable(runtime, fetch_rows, clock):
     await seed_one_week(runtime)
     clock.shift(timedelta(days=60))
 
     await seed_one_week(runtime)
 
-    [last_start] = await fetch_all(select(func.max(ClassSession.starts_at)))
+    [last_start] = await fetch_rows(select(func.max(ClassSession.starts_at)))
     assert last_start > get_current_time()
 
 

@@ -17,16 +17,16 @@ async def test_device_token_authorizes_client_calls(api):
     assert response.status_code == 200
 
 
-async def test_device_token_is_stored_hashed(api, fetch_all):
+async def test_device_token_is_stored_hashed(api, fetch_rows):
     headers = await register_device(api)
 
-    [token_hash] = await fetch_all(select(Device.token_hash))
+    [token_hash] = await fetch_rows(select(Device.token_hash))
     assert token_hash not in headers["Authorization"]
 
 
-async def test_known_device_id_grants_no_access_to_bookings(api, factory, fetch_all):
+async def test_known_device_id_grants_no_access_to_bookings(api, factory, fetch_rows):
     await register_device(api)
-    [device] = await fetch_all(select(Device))
+    [device] = await fetch_rows(select(Device))
     await factory.create_booking((await factory.create_class()).id, device)
 
     response = await api.get("/bookings", headers=await register_device(api))

@@ -104,16 +104,16 @@ async def test_message_is_published_to_its_device_and_the_admins(runtime, client
     }
 
 
-async def test_clients_own_message_causes_no_push(api, client, thread, fetch_all):
+async def test_clients_own_message_causes_no_push(api, client, thread, fetch_rows):
     await post_message(api, client, thread)
 
-    assert await fetch_all(select(Notification)) == []
+    assert await fetch_rows(select(Notification)) == []
 
 
-async def test_reply_queues_a_push_that_names_the_thread(client, chats, thread, fetch_all):
+async def test_reply_queues_a_push_that_names_the_thread(client, chats, thread, fetch_rows):
     await chats.create_text(thread.id, Sender.STUDIO, "Yes")
 
-    [push] = await fetch_all(select(Notification))
+    [push] = await fetch_rows(select(Notification))
 
     data = build_push_data(push.id, push.kind, push.context)
     assert push.device_id == client.device.id
@@ -121,10 +121,10 @@ async def test_reply_queues_a_push_that_names_the_thread(client, chats, thread, 
 
 
 @pytest.mark.parametrize("language", Language)
-async def test_push_of_a_text_shows_the_text(chats, thread, fetch_all, language):
+async def test_push_of_a_text_shows_the_text(chats, thread, fetch_rows, language):
     await chats.create_text(thread.id, Sender.STUDIO, "Yes & <welcome>")
 
-    [push] = await fetch_all(select(Notification))
+    [push] = await fetch_rows(select(Notification))
 
     assert render_push(push.kind, language, push.context) == ("Lentur Canggu", "Yes & <welcome>")
 
@@ -134,10 +134,10 @@ async def test_push_of_a_text_shows_the_text(chats, thread, fetch_all, language)
     [(Language.ENGLISH, "Sent you a voice message"), (Language.INDONESIAN, "Mengirim pesan suara")],
 )
 async def test_push_of_a_voice_message_names_its_kind(
-    chats, thread, fetch_all, language, expected_body
+    chats, thread, fetch_rows, language, expected_body
 ):
     await chats.create_voice_message(thread.id)
 
-    [push] = await fetch_all(select(Notification))
+    [push] = await fetch_rows(select(Notification))
 
     assert render_push(push.kind, language, push.context)[1] == expected_body

@@ -79,10 +79,10 @@ async def test_repeated_jobs_send_one_message(api, runtime, client, thread, uplo
 
 
 async def test_rejected_file_never_reaches_the_client(
-    api, client, thread, rejected_upload, fetch_all
+    api, client, thread, rejected_upload, fetch_rows
 ):
     assert await get_messages(api, client, thread) == []
-    assert await fetch_all(select(Notification)) == []
+    assert await fetch_rows(select(Notification)) == []
 
 
 async def test_rejected_file_is_deleted(runtime, rejected_upload):

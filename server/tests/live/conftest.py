@@ -1,12 +1,12 @@
 import pytest
 
-from tests.live.support import serve_api, subscribe
+from tests.live.support import open_subscription, serve_api
 
 
 @pytest.fixture
 async def live_server(runtime):
     async with serve_api(runtime.settings) as (port, server_runtime):
-        await (await subscribe(port)).close()
+        await (await open_subscription(port)).close()
         yield port, server_runtime
 
 

@@ -44,7 +44,7 @@ async def open_socket(port, first_message):
     return websocket
 
 
-async def subscribe(port, **credentials):
+async def open_subscription(port, **credentials):
     """Return a ready socket. The server closes sockets until it has subscribed to Redis."""
 
     async def attempt_subscription():

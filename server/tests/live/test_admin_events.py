@@ -5,7 +5,7 @@ from websockets.exceptions import InvalidStatus
 from lentur.after_commit import ADMIN_AUDIENCE, Effects, LiveEvent, LiveTopic
 from lentur.auth.models import Role
 from tests.back_office.browser import Browser
-from tests.live.support import collect_topics, receive_message, subscribe
+from tests.live.support import collect_topics, open_subscription, receive_message
 
 ADMIN_EFFECTS = Effects(live_events={LiveEvent(ADMIN_AUDIENCE, LiveTopic.INBOX)})
 
@@ -37,7 +37,7 @@ async def test_admin_gets_admin_events(runtime, port, cookie):
 
 
 async def test_client_gets_no_admin_events(runtime, port, client):
-    websocket = await subscribe(port, deviceToken=client.token)
+    websocket = await open_subscription(port, deviceToken=client.token)
 
     await runtime.dispatcher.dispatch_effects(ADMIN_EFFECTS)
 

@@ -9,9 +9,9 @@ from tests.booking_requests import post_booking
 from tests.live.support import (
     collect_topics,
     open_socket,
+    open_subscription,
     receive_message,
     serve_api,
-    subscribe,
     wait_for_close_code,
 )
 from tests.processes import (
@@ -36,7 +36,7 @@ async def test_booking_through_one_process_reaches_a_client_of_another(
     arguments = ("uvicorn", "--factory", "dev.api:create_dev_app", "--port", str(port))
     with run_module(runtime.settings, *arguments):
         await wait_for_port(port)
-        async with await subscribe(port) as websocket:
+        async with await open_subscription(port) as websocket:
             await post_booking(api, client, class_session)
 
             assert (await receive_message(websocket))["changes"] == [
@@ -66,7 +66,7 @@ async def test_subscriber_gets_only_its_own_events(
         "trainer": {"trainerToken": await create_trainer_token(runtime, class_session.trainer_id)},
         "another trainer": {"trainerToken": await create_trainer_token(runtime, other_trainer.id)},
     }
-    websocket = await subscribe(port, **credentials[subscriber])
+    websocket = await open_subscription(port, **credentials[subscriber])
 
     await factory.create_booking(class_session.id, client.device)
 
@@ -102,7 +102,7 @@ async def test_trainer_must_authenticate_again_periodically(runtime, factory, po
     monkeypatch.setattr(connection, "STAFF_CONNECTION_SECONDS", 0.1)
     token = await create_trainer_token(runtime, (await factory.create_account()).id)
 
-    websocket = await subscribe(port, trainerToken=token)
+    websocket = await open_subscription(port, trainerToken=token)
 
     assert await wait_for_close_code(websocket) == TRY_AGAIN_LATER
 
@@ -110,7 +110,7 @@ async def test_trainer_must_authenticate_again_periodically(runtime, factory, po
 async def test_idle_connection_gets_heartbeats(port, monkeypatch):
     monkeypatch.setattr(connection, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
 
-    websocket = await subscribe(port)
+    websocket = await open_subscription(port)
 
     assert await receive_message(websocket) == {"type": "changes", "changes": []}
 
@@ -118,12 +118,12 @@ async def test_idle_connection_gets_heartbeats(port, monkeypatch):
 async def test_idle_connections_hold_no_database_connection(live_server, client):
     port, server_runtime = live_server
 
-    async with await subscribe(port, deviceToken=client.token):
+    async with await open_subscription(port, deviceToken=client.token):
         assert server_runtime.engine.pool.checkedout() == 0
 
 
 async def test_connections_share_one_redis_subscription(runtime, port):
-    async with await subscribe(port), await subscribe(port):
+    async with await open_subscription(port), await open_subscription(port):
         [(_, count)] = await runtime.redis.pubsub_numsub(runtime.dispatcher.live_channel)
 
     assert count == 1
@@ -137,7 +137,7 @@ class TestIdleSubscription:
         with run_redis(redis_port) as self.redis:
             async with serve_api(use_redis_port(runtime.settings, redis_port)) as server:
                 port, self.runtime = server
-                yield await subscribe(port)
+                yield await open_subscription(port)
 
     async def test_survives_while_redis_answers_pings(self, websocket):
         async def has_pinged_repeatedly():
@@ -164,7 +164,7 @@ class TestRedisOutage:
         redis_port = find_free_port()
         async with serve_api(use_redis_port(runtime.settings, redis_port)) as (port, other_runtime):
             with run_redis(redis_port) as redis:
-                websocket = await subscribe(port)
+                websocket = await open_subscription(port)
                 kill_process_group(redis)
             self.port, self.redis_port, self.runtime = port, redis_port, other_runtime
             yield websocket
@@ -177,7 +177,7 @@ class TestRedisOutage:
         factory.runtime = self.runtime
 
         with run_redis(self.redis_port):
-            websocket = await subscribe(self.port)
+            websocket = await open_subscription(self.port)
             await factory.create_booking((await factory.create_class()).id)
 
             assert await collect_topics(self.runtime, websocket) == {"schedule"}

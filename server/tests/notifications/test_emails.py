@@ -73,8 +73,8 @@ async def test_confirmation_attaches_the_class_as_a_calendar_event(confirmation,
     assert (event.start, event.end) == (class_session.starts_at, class_session.ends_at)
 
 
-async def test_sent_row_keeps_no_contact_details(confirmation, fetch_all):
-    [row] = await fetch_all(select_notifications("booking_confirmed", Channel.EMAIL))
+async def test_sent_row_keeps_no_contact_details(confirmation, fetch_rows):
+    [row] = await fetch_rows(select_notifications("booking_confirmed", Channel.EMAIL))
 
     assert (row.email, row.context) == (None, {})
 

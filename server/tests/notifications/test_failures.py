@@ -42,13 +42,13 @@ async def run_in_transaction(runtime, function, *arguments):
         return await function(session, *arguments)
 
 
-async def test_retry_delay_doubles(runtime, sender, booking, clock, fetch_all):
+async def test_retry_delay_doubles(runtime, sender, booking, clock, fetch_rows):
     sender.errors[booking.email] = [UNAVAILABLE] * 3
     delays = []
 
     for _ in range(3):
         await deliver_emails(runtime)
-        [row] = await fetch_all(CONFIRMATION_EMAIL)
+        [row] = await fetch_rows(CONFIRMATION_EMAIL)
         delays.append(row.due_at - get_current_time())
         clock.move_to(row.due_at)
 
@@ -84,25 +84,25 @@ async def test_retry_skips_the_phones_that_got_the_push(
     )
 
 
-async def test_delivery_fails_after_the_last_attempt(runtime, sender, booking, clock, fetch_all):
+async def test_delivery_fails_after_the_last_attempt(runtime, sender, booking, clock, fetch_rows):
     sender.errors[booking.email] = [UNAVAILABLE] * MAX_ATTEMPT_COUNT
 
     for _ in range(MAX_ATTEMPT_COUNT):
         await deliver_emails(runtime)
-        [row] = await fetch_all(CONFIRMATION_EMAIL)
+        [row] = await fetch_rows(CONFIRMATION_EMAIL)
         clock.move_to(row.due_at)
 
     assert (row.status, row.failure_reason) == (DeliveryStatus.FAILED, FailureReason.UNAVAILABLE)
 
 
-async def test_row_that_keeps_killing_workers_fails(runtime, sender, booking, clock, fetch_all):
+async def test_row_that_keeps_killing_workers_fails(runtime, sender, booking, clock, fetch_rows):
     for _ in range(MAX_ATTEMPT_COUNT):
         await run_in_transaction(runtime, claim_due_notifications, Channel.EMAIL, 1)
         clock.shift(LEASE_DURATION)
 
     await deliver_emails(runtime)
 
-    [row] = await fetch_all(CONFIRMATION_EMAIL)
+    [row] = await fetch_rows(CONFIRMATION_EMAIL)
     assert row.status is DeliveryStatus.FAILED
 
 
@@ -118,7 +118,7 @@ async def test_broken_template_does_not_stop_other_emails(runtime, sender, booki
 
 
 async def test_reminder_cancelled_during_its_attempt_is_not_retried(
-    api, runtime, sender, client, booking, clock, fetch_all, monkeypatch
+    api, runtime, sender, client, booking, clock, fetch_rows, monkeypatch
 ):
     async def cancel_and_fail(message):
         await post_cancellation(api, client, booking)
@@ -130,7 +130,7 @@ async def test_reminder_cancelled_during_its_attempt_is_not_retried(
 
     await deliver_pushes(runtime)
 
-    assert await fetch_all(select_notifications("class_reminder", Channel.PUSH)) == []
+    assert await fetch_rows(select_notifications("class_reminder", Channel.PUSH)) == []
 
 
 async def test_rows_count_as_overdue_while_no_worker_runs(runtime, booking, clock):
@@ -141,13 +141,13 @@ async def test_rows_count_as_overdue_while_no_worker_runs(runtime, booking, cloc
     assert await run_in_transaction(runtime, count_overdue_deliveries) == 3
 
 
-async def test_old_rows_are_pruned(runtime, sender, booking, clock, fetch_all):
+async def test_old_rows_are_pruned(runtime, sender, booking, clock, fetch_rows):
     await deliver_emails(runtime)
     clock.shift(RETENTION_PERIOD + timedelta(minutes=1))
 
     await prune_notifications(runtime)
 
-    assert set(await fetch_all(select(Notification.status))) == {DeliveryStatus.PENDING}
+    assert set(await fetch_rows(select(Notification.status))) == {DeliveryStatus.PENDING}
 
 
 class TestWithoutSenders:
@@ -178,10 +178,10 @@ class TestWithoutSenders:
 
         assert await run_in_transaction(runtime, count_failed_deliveries) == 0
 
-    async def test_context_is_erased_once_the_row_expires(self, runtime, clock, fetch_all):
+    async def test_context_is_erased_once_the_row_expires(self, runtime, clock, fetch_rows):
         clock.shift(timedelta(days=1))
 
         await prune_notifications(runtime)
 
-        [row] = await fetch_all(CONFIRMATION_EMAIL)
+        [row] = await fetch_rows(CONFIRMATION_EMAIL)
         assert row.context == {}

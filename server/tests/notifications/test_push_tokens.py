@@ -18,36 +18,36 @@ from tests.notifications.support import (
 TOKENS = select(PushToken.token)
 
 
-async def test_new_token_replaces_the_old_one(api, subscribed_client, fetch_all):
+async def test_new_token_replaces_the_old_one(api, subscribed_client, fetch_rows):
     await put_token(api, DEVICE_PATH, subscribed_client.headers, "refreshed")
 
-    assert await fetch_all(TOKENS) == ["refreshed"]
+    assert await fetch_rows(TOKENS) == ["refreshed"]
 
 
 async def test_token_moves_to_the_device_that_registered_it_last(
-    api, factory, subscribed_client, fetch_all
+    api, factory, subscribed_client, fetch_rows
 ):
     new_client = await factory.create_client()
 
     await put_token(api, DEVICE_PATH, new_client.headers, CLIENT_TOKEN)
 
-    assert await fetch_all(select(PushToken.device_id)) == [new_client.device.id]
+    assert await fetch_rows(select(PushToken.device_id)) == [new_client.device.id]
 
 
 async def test_device_removes_only_its_own_token(
-    api, subscribed_client, trainer_headers, fetch_all
+    api, subscribed_client, trainer_headers, fetch_rows
 ):
     await api.delete(DEVICE_PATH, headers=subscribed_client.headers)
 
-    assert await fetch_all(TOKENS) == [TRAINER_TOKEN]
+    assert await fetch_rows(TOKENS) == [TRAINER_TOKEN]
 
 
 async def test_trainer_removes_only_their_own_token(
-    api, subscribed_client, trainer_headers, fetch_all
+    api, subscribed_client, trainer_headers, fetch_rows
 ):
     await api.delete(TRAINER_PATH, headers=trainer_headers)
 
-    assert await fetch_all(TOKENS) == [CLIENT_TOKEN]
+    assert await fetch_rows(TOKENS) == [CLIENT_TOKEN]
 
 
 async def test_one_phone_gets_both_client_and_trainer_pushes(
@@ -73,7 +73,7 @@ async def test_phone_stops_getting_the_pushes_of_its_previous_trainer(
 
 
 async def test_signing_out_removes_the_token_of_that_phone_only(
-    api, runtime, class_session, trainer_headers, fetch_all
+    api, runtime, class_session, trainer_headers, fetch_rows
 ):
     async with runtime.open_transaction() as session:
         trainer = await session.get_one(Account, class_session.trainer_id)
@@ -83,15 +83,15 @@ async def test_signing_out_removes_the_token_of_that_phone_only(
 
     await api.post("/auth/logout", headers=build_bearer_headers(refresh_token))
 
-    assert await fetch_all(TOKENS) == [TRAINER_TOKEN]
+    assert await fetch_rows(TOKENS) == [TRAINER_TOKEN]
 
 
-async def test_unregistered_token_is_deleted(runtime, sender, trainer_headers, booking, fetch_all):
+async def test_unregistered_token_is_deleted(runtime, sender, trainer_headers, booking, fetch_rows):
     sender.errors[CLIENT_TOKEN] = [InvalidPushTokenError()]
 
     await deliver_pushes(runtime)
 
-    assert await fetch_all(TOKENS) == [TRAINER_TOKEN]
+    assert await fetch_rows(TOKENS) == [TRAINER_TOKEN]
 
 
 @pytest.mark.parametrize("token", ["", "a\0b", "two words", "a" * 2049], ids=len)

@@ -94,19 +94,19 @@ async def test_confirmation_waits_for_the_token_that_follows_the_first_booking(
 
 
 async def test_push_to_a_device_that_never_registers_is_dropped(
-    runtime, factory, sender, class_session, clock, fetch_all
+    runtime, factory, sender, class_session, clock, fetch_rows
 ):
     await factory.create_booking(class_session.id)
     clock.shift(PUSH_TOKEN_WAIT)
 
     await deliver_pushes(runtime)
 
-    [row] = await fetch_all(select_notifications("booking_confirmed", Channel.PUSH))
+    [row] = await fetch_rows(select_notifications("booking_confirmed", Channel.PUSH))
     assert row.status is DeliveryStatus.DROPPED
 
 
 async def test_rolled_back_booking_sends_nothing(
-    runtime, sender, class_session, subscribed_client, trainer_headers, fetch_all
+    runtime, sender, class_session, subscribed_client, trainer_headers, fetch_rows
 ):
     request = BookingRequest(session_id=class_session.id, party_size=1, **CONTACT)
     async with runtime.session_factory() as session:
@@ -118,7 +118,7 @@ async def test_rolled_back_booking_sends_nothing(
     await deliver_emails(runtime)
 
     assert sender.messages == []
-    assert await fetch_all(select(Notification)) == []
+    assert await fetch_rows(select(Notification)) == []
 
 
 async def test_concurrent_jobs_send_each_push_once(

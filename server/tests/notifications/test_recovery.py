@@ -127,7 +127,7 @@ async def test_booking_made_during_a_redis_restart_is_confirmed_afterwards(
 
 
 async def test_worker_killed_during_delivery_loses_no_email(
-    deployment, runtime, smtp_server, booking, fetch_all
+    deployment, runtime, smtp_server, booking, fetch_rows
 ):
     def start_production_worker():
         return deployment.start_module(
@@ -144,7 +144,7 @@ async def test_worker_killed_during_delivery_loses_no_email(
         return smtp_server.handler.is_hanging
 
     async def is_sent():
-        [row] = await fetch_all(select_notifications("booking_confirmed", Channel.EMAIL))
+        [row] = await fetch_rows(select_notifications("booking_confirmed", Channel.EMAIL))
         return row.status is DeliveryStatus.SENT
 
     await deployment.start_redis()

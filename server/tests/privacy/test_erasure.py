@@ -162,7 +162,7 @@ async def test_shared_phone_syncs_the_erased_ticket_as_cancelled(
     }
 
 
-async def test_erasure_sends_no_notification(runtime, client, booking, fetch_all):
+async def test_erasure_sends_no_notification(runtime, client, booking, fetch_rows):
     await erase_device(runtime, client.device)
 
-    assert await fetch_all(select(Notification)) == []
+    assert await fetch_rows(select(Notification)) == []

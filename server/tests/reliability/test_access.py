@@ -9,7 +9,7 @@ from websockets.exceptions import ConnectionClosed, InvalidStatus
 
 from dev.databases import delete_redis_keys
 from tests.back_office.browser import get_page_text
-from tests.live.support import receive_message, serve_api, subscribe
+from tests.live.support import open_subscription, receive_message, serve_api
 from tests.reliability.api_routes import API_ROUTES, PUBLIC
 from tests.reliability.back_office_routes import ANY_ADMIN, BACK_OFFICE_ROUTES, OWNER, SIGN_IN
 from tests.reliability.routes import ALLOWED, ROLES, get_route_name, list_app_routes
@@ -88,7 +88,7 @@ async def test_each_back_office_route_admits_only_its_roles(api, scenario, role,
 @pytest.mark.parametrize("name", SOCKET_ACCESS)
 async def test_socket_admits_only_its_roles(runtime, scenario, name):
     async with serve_api(runtime.settings) as (port, _):
-        await (await subscribe(port)).close()
+        await (await open_subscription(port)).close()
         outcomes = {
             role: await open_socket_as(port, name.split()[1], scenario.headers_by_role[role])
             for role in ROLES

@@ -50,7 +50,7 @@ async def erase_scope(runtime, **scope):
 
 
 async def test_an_erasure_covers_a_booking_that_is_in_flight(
-    api, runtime, factory, client, fetch_all
+    api, runtime, factory, client, fetch_rows
 ):
     class_session = await factory.create_class()
 
@@ -61,7 +61,7 @@ async def test_an_erasure_covers_a_booking_that_is_in_flight(
         erase_scope(runtime, device_ids=[client.device.id]),
     )
 
-    assert await fetch_all(select(Booking.email)) == [None]
+    assert await fetch_rows(select(Booking.email)) == [None]
 
 
 async def test_a_booking_that_waits_for_an_erasure_is_refused(api, runtime, factory, client):
@@ -94,7 +94,7 @@ async def test_an_erasure_and_a_restore_of_one_email_do_not_deadlock(api, runtim
     assert get_refusal(response) == (409, "code_expired")
 
 
-async def test_opposite_moves_and_card_swaps_do_not_deadlock(api, factory, client, fetch_all):
+async def test_opposite_moves_and_card_swaps_do_not_deadlock(api, factory, client, fetch_rows):
     classes = [await factory.create_class() for _ in range(2)]
     cards = [await factory.create_member_card(client.device.id, credits=10) for _ in range(2)]
     bookings = [
@@ -123,5 +123,5 @@ async def test_opposite_moves_and_card_swaps_do_not_deadlock(api, factory, clien
     )
 
     assert {response.status_code for response in responses} == {200}
-    assert await fetch_all(select(ClassSession.booked_count)) == [5, 5]
-    assert await fetch_all(select(MemberCard.credits_left)) == [5, 5]
+    assert await fetch_rows(select(ClassSession.booked_count)) == [5, 5]
+    assert await fetch_rows(select(MemberCard.credits_left)) == [5, 5]

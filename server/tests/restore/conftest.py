@@ -9,10 +9,10 @@ class Restorer:
 
     email = "ana@example.com"
 
-    def __init__(self, api, client, fetch_all):
+    def __init__(self, api, client, fetch_rows):
         self.api = api
         self.client = client
-        self.fetch_all = fetch_all
+        self.fetch_rows = fetch_rows
 
     async def post_email(self, email=email):
         return await self.api.post(
@@ -20,7 +20,7 @@ class Restorer:
         )
 
     async def fetch_code_emails(self):
-        return await self.fetch_all(select(Notification).filter_by(kind="restore_code"))
+        return await self.fetch_rows(select(Notification).filter_by(kind="restore_code"))
 
     async def request_code(self, email=email):
         await self.post_email(email)
@@ -42,8 +42,8 @@ async def new_client(factory):
 
 
 @pytest.fixture
-def restorer(api, new_client, fetch_all):
-    return Restorer(api, new_client, fetch_all)
+def restorer(api, new_client, fetch_rows):
+    return Restorer(api, new_client, fetch_rows)
 
 
 @pytest.fixture

@@ -153,10 +153,10 @@ async def test_address_is_limited_across_emails(restorer, runtime):
     assert get_refusal(await restorer.post_email()) == (429, "rate_limited")
 
 
-async def test_expired_code_is_deleted_with_its_email(restorer, runtime, clock, fetch_all):
+async def test_expired_code_is_deleted_with_its_email(restorer, runtime, clock, fetch_rows):
     await restorer.post_email()
 
     clock.shift(timedelta(minutes=10))
     await delete_expired_restore_codes(runtime)
 
-    assert await fetch_all(select(RestoreCode)) == []
+    assert await fetch_rows(select(RestoreCode)) == []

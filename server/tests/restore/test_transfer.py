@@ -100,24 +100,24 @@ async def test_booking_of_an_ended_class_stays(client, factory, restorer, card, 
     assert (await restorer.restore_records()).json()["bookingCount"] == 0
 
 
-async def test_reminder_follows_the_booking(client, new_client, factory, restorer, fetch_all):
+async def test_reminder_follows_the_booking(client, new_client, factory, restorer, fetch_rows):
     await book_class(factory, client)
 
     await restorer.restore_records()
 
-    assert await fetch_all(REMINDED_DEVICE_IDS) == [new_client.device.id]
+    assert await fetch_rows(REMINDED_DEVICE_IDS) == [new_client.device.id]
 
 
-async def test_trainers_push_does_not_follow_the_booking(client, factory, restorer, fetch_all):
+async def test_trainers_push_does_not_follow_the_booking(client, factory, restorer, fetch_rows):
     await book_class(factory, client)
 
     await restorer.restore_records()
 
     statement = select(Notification.device_id).filter_by(kind="trainer_new_booking")
-    assert await fetch_all(statement) == [None]
+    assert await fetch_rows(statement) == [None]
 
 
-async def test_desk_booking_gains_a_reminder(new_client, factory, restorer, runtime, fetch_all):
+async def test_desk_booking_gains_a_reminder(new_client, factory, restorer, runtime, fetch_rows):
     class_session = await factory.create_class()
     request = DeskBookingRequest(session_id=class_session.id, party_size=1, **CONTACT)
     async with runtime.open_transaction() as session:
@@ -125,7 +125,7 @@ async def test_desk_booking_gains_a_reminder(new_client, factory, restorer, runt
 
     await restorer.restore_records()
 
-    assert await fetch_all(REMINDED_DEVICE_IDS) == [new_client.device.id]
+    assert await fetch_rows(REMINDED_DEVICE_IDS) == [new_client.device.id]
 
 
 async def test_waitlist_entry_moves(api, client, new_client, factory, restorer):
@@ -161,7 +161,7 @@ async def test_replay_from_the_old_phone_neither_shows_nor_repeats_the_card(
 
 
 async def test_restore_during_cancellations_loses_no_credit(
-    api, client, factory, restorer, card, fetch_all, reload_row
+    api, client, factory, restorer, card, fetch_rows, reload_row
 ):
     bookings = [await book_class(factory, client, member_card_id=card.id) for _ in range(4)]
     code = await restorer.request_code()
@@ -176,4 +176,4 @@ async def test_restore_during_cancellations_loses_no_credit(
     assert restore.json()["bookingCount"] == statuses.count(404)
     expected_balance = 1 + statuses.count(200)
     assert (await reload_row(card)).credits_left == expected_balance
-    assert sum(await fetch_all(select(LedgerEntry.credit_change))) == expected_balance
+    assert sum(await fetch_rows(select(LedgerEntry.credit_change))) == expected_balance

@@ -15,9 +15,9 @@ LAST_DAY = date(2027, 1, 28)
 
 
 @pytest.fixture
-def reopen_closure(timetable, fetch_all):
+def reopen_closure(timetable, fetch_rows):
     async def reopen_only_closure():
-        [closure] = await fetch_all(select(Closure))
+        [closure] = await fetch_rows(select(Closure))
         await timetable.call_service(reopen_studio, closure.id)
 
     return reopen_only_closure

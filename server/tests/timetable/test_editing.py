@@ -94,14 +94,14 @@ async def test_capacity_below_the_booked_spots_is_refused(timetable, factory):
         await timetable.edit_classes(class_session, capacity=2)
 
 
-async def test_larger_capacity_is_offered_to_the_waitlist(timetable, factory, client, fetch_all):
+async def test_larger_capacity_is_offered_to_the_waitlist(timetable, factory, client, fetch_rows):
     class_session = await timetable.create_class(capacity=1)
     await factory.create_booking(class_session.id)
     await create_waiting_entry(factory, class_session, client)
 
     await timetable.edit_classes(class_session, capacity=2)
 
-    assert await fetch_all(select(WaitlistEntry.status)) == [WaitlistStatus.OFFERED]
+    assert await fetch_rows(select(WaitlistEntry.status)) == [WaitlistStatus.OFFERED]
 
 
 async def test_capacity_below_the_held_spots_is_refused(timetable, factory, client):

@@ -56,7 +56,7 @@ async def test_class_created_during_a_closure_is_not_left_scheduled(timetable):
 
 
 async def test_booking_during_a_cancellation_never_survives_it(
-    timetable, factory, client, fetch_all
+    timetable, factory, client, fetch_rows
 ):
     class_session = await timetable.create_class()
 
@@ -66,7 +66,7 @@ async def test_booking_during_a_cancellation_never_survives_it(
     )
 
     is_scheduled = bool(await timetable.list_scheduled_days())
-    bookings = await fetch_all(select(Booking).where(Booking.status == BookingStatus.CONFIRMED))
+    bookings = await fetch_rows(select(Booking).where(Booking.status == BookingStatus.CONFIRMED))
     assert len(bookings) == (5 if is_scheduled else 0)
 
 

@@ -45,13 +45,13 @@ async def test_smaller_party_offers_to_the_earliest_entry_that_fits(
 
 
 async def test_offer_queues_a_push_and_an_email(
-    api, client, booking, add_waiting_client, fetch_all
+    api, client, booking, add_waiting_client, fetch_rows
 ):
     await add_waiting_client(1)
 
     await post_cancellation(api, client, booking)
 
-    channels = await fetch_all(select(Notification.channel).filter_by(kind="waitlist_offer"))
+    channels = await fetch_rows(select(Notification.channel).filter_by(kind="waitlist_offer"))
     assert sorted(channels) == ["email", "push"]
 
 
@@ -142,7 +142,7 @@ async def test_cancelling_an_accepted_offer_passes_it_on(
 
 
 async def test_spot_freed_after_the_start_is_not_offered(
-    api, runtime, booking, full_class, add_waiting_client, clock, fetch_all
+    api, runtime, booking, full_class, add_waiting_client, clock, fetch_rows
 ):
     await add_waiting_client(1)
     clock.move_to(full_class.starts_at + timedelta(minutes=1))
@@ -150,5 +150,5 @@ async def test_spot_freed_after_the_start_is_not_offered(
     async with runtime.open_transaction() as session:
         await cancel_booking(session, booking.id, None)
 
-    assert await fetch_all(select(WaitlistEntry.status)) == ["waiting"]
+    assert await fetch_rows(select(WaitlistEntry.status)) == ["waiting"]
     assert await get_spots_left(api, full_class) == 3

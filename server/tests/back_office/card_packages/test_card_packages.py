@@ -15,7 +15,9 @@ PACKAGE = {
 async def test_new_package_appears_in_the_apps_catalogue(owner, api, factory):
     mat = await factory.create_service((await factory.create_studio()).id)
 
-    await owner.submit("/admin/card-packages/new", PACKAGE | {"included_service_ids": [mat.id]})
+    await owner.submit_form(
+        "/admin/card-packages/new", PACKAGE | {"included_service_ids": [mat.id]}
+    )
 
     [product] = (await api.get("/cards")).json()
     assert (product["name"], product["credits"], product["price"]) == ("Flex 10", 10, 1_200_000)
@@ -43,7 +45,7 @@ async def test_list_shows_the_terms(owner, factory):
     ],
 )
 async def test_invalid_term_is_refused_beside_its_field(owner, api, field_name, value):
-    response = await owner.submit("/admin/card-packages/new", PACKAGE | {field_name: value})
+    response = await owner.submit_form("/admin/card-packages/new", PACKAGE | {field_name: value})
 
     assert get_field_error(response, field_name)
     assert (await api.get("/cards")).json() == []
@@ -52,7 +54,7 @@ async def test_invalid_term_is_refused_beside_its_field(owner, api, field_name, 
 async def test_package_taken_off_sale_leaves_the_catalogue(owner, api, factory):
     product = await factory.create_card_product()
 
-    response = await owner.submit(
+    response = await owner.submit_form(
         f"/admin/card-packages/{product.id}/edit", PACKAGE | {"active": []}
     )
 
@@ -61,4 +63,4 @@ async def test_package_taken_off_sale_leaves_the_catalogue(owner, api, factory):
 
 
 async def test_front_desk_cannot_add_a_package(desk):
-    assert (await desk.submit("/admin/card-packages/new", PACKAGE)).status_code == 403
+    assert (await desk.submit_form("/admin/card-packages/new", PACKAGE)).status_code == 403

@@ -55,7 +55,7 @@ async def test_earlier_messages_are_on_the_linked_page(desk, chats, thread):
 
 
 async def test_reply_reaches_the_client(api, desk, client, thread):
-    await desk.submit(f"/admin/inbox/{thread.id}", {"text": "Yes.\r\nSee you!", "nonce": "1"})
+    await desk.submit_form(f"/admin/inbox/{thread.id}", {"text": "Yes.\r\nSee you!", "nonce": "1"})
 
     [message] = await get_messages(api, client, thread)
 
@@ -64,13 +64,15 @@ async def test_reply_reaches_the_client(api, desk, client, thread):
 
 async def test_reply_submitted_twice_is_sent_once(api, desk, client, thread):
     for _ in range(2):
-        await desk.submit(f"/admin/inbox/{thread.id}", {"text": "Yes", "nonce": "1"})
+        await desk.submit_form(f"/admin/inbox/{thread.id}", {"text": "Yes", "nonce": "1"})
 
     assert len(await get_messages(api, client, thread)) == 1
 
 
 async def test_overlong_reply_is_refused_and_kept(desk, thread):
-    response = await desk.submit(f"/admin/inbox/{thread.id}", {"text": "a" * 2001, "nonce": "1"})
+    response = await desk.submit_form(
+        f"/admin/inbox/{thread.id}", {"text": "a" * 2001, "nonce": "1"}
+    )
 
     assert response.status_code == 422
     assert f"Use at most 2000 characters. {'a' * 2001}" in get_page_text(response)
@@ -79,7 +81,7 @@ async def test_overlong_reply_is_refused_and_kept(desk, thread):
 async def test_thread_that_needs_no_reply_stops_waiting(desk, chats, thread):
     await chats.create_text(thread.id, Sender.CLIENT, "Thanks!")
 
-    response = await desk.submit(f"/admin/inbox/{thread.id}/answered")
+    response = await desk.submit_form(f"/admin/inbox/{thread.id}/answered")
 
     assert "Waiting for a reply" not in get_page_text(response)
 
@@ -87,7 +89,7 @@ async def test_thread_that_needs_no_reply_stops_waiting(desk, chats, thread):
 async def test_admin_opens_a_chat_with_a_client_who_has_not_written(api, desk, factory, client):
     fields = {"device_id": client.device.id, "studio_id": (await factory.create_studio()).id}
 
-    response = await desk.submit("/admin/inbox/open", fields)
+    response = await desk.submit_form("/admin/inbox/open", fields)
 
     [thread] = await get_threads(api, client)
     assert response.url.path == f"/admin/inbox/{thread['id']}"
@@ -108,7 +110,7 @@ async def failed_message(chats, thread):
 
 async def submit_transcript(desk, message, transcript):
     path = f"/admin/inbox/{message.thread_id}/messages/{message.id}/transcript"
-    return await desk.submit(path, {"transcript": transcript})
+    return await desk.submit_form(path, {"transcript": transcript})
 
 
 async def test_failed_transcript_says_why_and_asks_for_it(desk, thread, failed_message):

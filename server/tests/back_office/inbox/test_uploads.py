@@ -14,7 +14,9 @@ SPEECH = SPEECH_PATH.read_bytes()
 
 async def submit_upload(browser, thread, content=SPEECH, file_name="note.opus", language="en"):
     path = f"/admin/inbox/{thread.id}/uploads"
-    return await browser.submit(path, {"language": language}, files={"file": (file_name, content)})
+    return await browser.submit_form(
+        path, {"language": language}, files={"file": (file_name, content)}
+    )
 
 
 async def post_unread_body(browser, thread, declared_size):
@@ -42,10 +44,10 @@ async def test_upload_is_shown_as_converting(desk, thread):
     assert "Converting note.opus…" in get_page_text(await submit_upload(desk, thread))
 
 
-async def test_upload_keeps_the_chosen_language(desk, thread, fetch_all):
+async def test_upload_keeps_the_chosen_language(desk, thread, fetch_rows):
     await submit_upload(desk, thread, language="id")
 
-    assert await fetch_all(select(Upload.language)) == [Language.INDONESIAN]
+    assert await fetch_rows(select(Upload.language)) == [Language.INDONESIAN]
 
 
 async def test_file_of_several_megabytes_is_stored_whole(runtime, desk, thread):
@@ -89,9 +91,9 @@ async def test_invalid_upload_is_refused(runtime, desk, thread, values, expected
 
 
 @pytest.fixture
-async def rejected_upload(runtime, desk, thread, fetch_all):
+async def rejected_upload(runtime, desk, thread, fetch_rows):
     await submit_upload(desk, thread, b"Not a recording", "notes.txt")
-    [upload] = await fetch_all(select(Upload))
+    [upload] = await fetch_rows(select(Upload))
     await convert_upload(runtime, upload.id)
     return upload
 
@@ -103,6 +105,8 @@ async def test_rejected_file_gets_a_clear_error(desk, thread, rejected_upload):
 
 
 async def test_error_can_be_dismissed(desk, thread, rejected_upload):
-    response = await desk.submit(f"/admin/inbox/{thread.id}/uploads/{rejected_upload.id}/discard")
+    response = await desk.submit_form(
+        f"/admin/inbox/{thread.id}/uploads/{rejected_upload.id}/discard"
+    )
 
     assert "notes.txt" not in get_page_text(response)

@@ -40,31 +40,31 @@ async def test_review_shows_unspent_credits_and_upcoming_bookings(owner, booking
 
 
 async def test_erasure_needs_the_confirmation(owner, booking, device_path, reload_row):
-    response = await owner.submit(device_path, {"action": "erase"})
+    response = await owner.submit_form(device_path, {"action": "erase"})
 
     assert get_field_error(response, "is_confirmed") == "Tick the box to erase this client's data."
     assert (await reload_row(booking)).name == "Ana Putri"
 
 
 async def test_confirmed_erasure_removes_the_name(owner, booking, device_path, reload_row):
-    response = await owner.submit(device_path, ERASE)
+    response = await owner.submit_form(device_path, ERASE)
 
     assert "The client's data is erased." in get_page_text(response)
     assert (await reload_row(booking)).name == "Erased client"
 
 
 async def test_front_desk_cannot_erase(desk, booking, device_path):
-    assert (await desk.submit(device_path, ERASE)).status_code == 403
+    assert (await desk.submit_form(device_path, ERASE)).status_code == 403
 
 
 async def test_erased_device_is_not_found(owner, device_path):
-    await owner.submit(device_path, ERASE)
+    await owner.submit_form(device_path, ERASE)
 
     assert (await owner.get(device_path)).status_code == 404
 
 
 async def test_export_downloads_an_archive(owner, booking, device_path):
-    response = await owner.submit(device_path, {"action": "export"})
+    response = await owner.submit_form(device_path, {"action": "export"})
 
     data = json.loads(ZipFile(BytesIO(response.content)).read("data.json"))
     assert response.headers["content-disposition"].startswith("attachment")
@@ -73,17 +73,17 @@ async def test_export_downloads_an_archive(owner, booking, device_path):
 
 @pytest.mark.parametrize("fields", [{"phone": "0812-3456-7890"}, {"email": " ANA@example.com "}])
 async def test_search_finds_details_as_people_type_them(owner, booking, fields):
-    assert "Upcoming bookings 1" in get_page_text(await owner.submit("/admin/privacy", fields))
+    assert "Upcoming bookings 1" in get_page_text(await owner.submit_form("/admin/privacy", fields))
 
 
 async def test_search_without_a_match_says_so(owner, booking):
-    response = await owner.submit("/admin/privacy", {"email": "budi@example.com"})
+    response = await owner.submit_form("/admin/privacy", {"email": "budi@example.com"})
 
     assert "No records" in get_page_text(response)
 
 
 async def test_empty_search_erases_nothing(owner, booking, reload_row):
-    response = await owner.submit("/admin/privacy", {"phone": "", "email": "", **ERASE})
+    response = await owner.submit_form("/admin/privacy", {"phone": "", "email": "", **ERASE})
 
     assert get_field_error(response, "phone") == "Enter a phone number, an email address or both."
     assert (await reload_row(booking)).name == "Ana Putri"
@@ -93,12 +93,12 @@ async def test_search_points_out_a_shared_phone(owner, factory, client, booking)
     budi = {"name": "Budi Santoso", "phone": "+6285711112222", "email": "budi@example.com"}
     await factory.create_booking(booking.session_id, client.device, **budi)
 
-    response = await owner.submit("/admin/privacy", {"email": "ana@example.com"})
+    response = await owner.submit_form("/admin/privacy", {"email": "ana@example.com"})
 
     assert "last used by Budi Santoso" in get_page_text(response)
 
 
 async def test_records_found_by_email_are_erased(owner, booking, reload_row):
-    await owner.submit("/admin/privacy", {"email": "ana@example.com", **ERASE})
+    await owner.submit_form("/admin/privacy", {"email": "ana@example.com", **ERASE})
 
     assert (await reload_row(booking)).phone is None

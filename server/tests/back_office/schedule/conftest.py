@@ -32,4 +32,6 @@ def get_hidden_fields(response):
 async def press_button(browser, response, label):
     """Submit a confirmation page with the button that shows `label`."""
     name, value = re.search(rf'name="([^"]+)" value="([^"]*)">{label}<', response.text).groups()
-    return await browser.submit(str(response.url), {**get_hidden_fields(response), name: value})
+    return await browser.submit_form(
+        str(response.url), {**get_hidden_fields(response), name: value}
+    )

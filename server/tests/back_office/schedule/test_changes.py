@@ -23,7 +23,7 @@ async def booked_class(timetable, factory):
 
 @pytest.fixture
 async def move_confirmation(owner, booked_class, class_fields):
-    return await owner.submit(
+    return await owner.submit_form(
         build_path(booked_class, "edit"), {**class_fields, "start_time": "11:00"}
     )
 
@@ -40,13 +40,13 @@ async def test_edit_form_shows_the_studios_time(owner, timetable):
 async def test_edit_that_reaches_no_client_is_saved_at_once(
     owner, booked_class, class_fields, reload_row
 ):
-    await owner.submit(build_path(booked_class, "edit"), {**class_fields, "capacity": "12"})
+    await owner.submit_form(build_path(booked_class, "edit"), {**class_fields, "capacity": "12"})
 
     assert (await reload_row(booked_class)).capacity == 12
 
 
 async def test_capacity_error_says_how_many_spots_are_taken(owner, booked_class, class_fields):
-    response = await owner.submit(
+    response = await owner.submit_form(
         build_path(booked_class, "edit"), {**class_fields, "capacity": "2"}
     )
 
@@ -92,7 +92,7 @@ async def test_booking_since_the_confirmation_asks_again(
 async def test_series_edit_lists_its_classes(owner, timetable, class_fields):
     classes = await timetable.create_series(last_day=date(2027, 1, 21))
 
-    response = await owner.submit(
+    response = await owner.submit_form(
         build_path(classes[0], "edit"), {**class_fields, "scope": "series", "day": "2027-01-15"}
     )
 
@@ -100,7 +100,7 @@ async def test_series_edit_lists_its_classes(owner, timetable, class_fields):
 
 
 async def test_front_desk_assigns_a_substitute(desk, booked_class, substitute):
-    confirmation = await desk.submit(
+    confirmation = await desk.submit_form(
         build_path(booked_class, "substitute"), {"trainer_id": substitute.id}
     )
 
@@ -110,7 +110,7 @@ async def test_front_desk_assigns_a_substitute(desk, booked_class, substitute):
 
 
 async def test_substitute_confirmation_names_both_trainers(desk, booked_class, substitute):
-    response = await desk.submit(
+    response = await desk.submit_form(
         build_path(booked_class, "substitute"), {"trainer_id": substitute.id}
     )
 
@@ -134,7 +134,7 @@ async def test_front_desk_cancels_one_class(desk, booked_class):
 async def test_front_desk_cannot_cancel_a_series(desk, timetable):
     classes = await timetable.create_series()
 
-    response = await desk.submit(
+    response = await desk.submit_form(
         build_path(classes[0], "cancel?scope=series"), {"confirmed_client_count": "0"}
     )
 
@@ -151,14 +151,14 @@ async def test_owner_cancels_the_rest_of_a_series(owner, timetable):
 
 
 async def test_closure_waits_for_its_confirmation(owner, booked_class, timetable):
-    response = await owner.submit(CLOSURES_PATH, CLOSURE_FIELDS)
+    response = await owner.submit_form(CLOSURES_PATH, CLOSURE_FIELDS)
 
     assert "This affects 1 client." in get_page_text(response)
     assert await timetable.list_scheduled_days() == ["Thu 14 Jan"]
 
 
 async def test_confirmed_closure_cancels_the_classes(owner, booked_class, timetable):
-    confirmation = await owner.submit(CLOSURES_PATH, CLOSURE_FIELDS)
+    confirmation = await owner.submit_form(CLOSURES_PATH, CLOSURE_FIELDS)
 
     await press_button(owner, confirmation, "Close and cancel classes")
 
@@ -166,7 +166,7 @@ async def test_confirmed_closure_cancels_the_classes(owner, booked_class, timeta
 
 
 async def test_closure_that_ends_before_it_starts_is_refused(owner, canggu):
-    response = await owner.submit(CLOSURES_PATH, {**CLOSURE_FIELDS, "last_day": "2027-01-13"})
+    response = await owner.submit_form(CLOSURES_PATH, {**CLOSURE_FIELDS, "last_day": "2027-01-13"})
 
     assert get_field_error(response, "last_day")
 
@@ -176,7 +176,7 @@ async def test_reopening_says_how_many_classes_are_back(owner, timetable, canggu
     await timetable.close_studio(date(2027, 1, 14))
     [closure] = await timetable.call_service(list_closures, canggu.id, date(2027, 1, 14))
 
-    response = await owner.submit(f"{CLOSURES_PATH}/{closure.id}/reopen")
+    response = await owner.submit_form(f"{CLOSURES_PATH}/{closure.id}/reopen")
 
     assert "open again, with 1 class back on the schedule" in get_page_text(response)
 
