@@ -4,12 +4,16 @@ import subprocess
 import sys
 from datetime import timedelta
 
+import httpx2
+import pytest
 from sqlalchemy import func, select
 
+from dev.api import create_dev_app
 from dev.seed import seed_database
 from lentur.bookings.models import Booking
 from lentur.clock import get_current_time
 from lentur.schedule.models import ClassSession
+from tests.processes import find_free_port
 
 
 async def seed_one_week(runtime):
@@ -52,3 +56,15 @@ def test_unreachable_database_gives_one_line_that_names_the_setting():
     [line] = result.stderr.splitlines()
     assert result.returncode == 1
     assert line.startswith("Cannot use PostgreSQL at DATABASE_URL")
+
+
+@pytest.mark.parametrize("path", ["/dev/mail", "/dev/pushes?token=phone"])
+async def test_sent_messages_without_redis_answer_503_and_name_the_setting(monkeypatch, path):
+    monkeypatch.setenv("REDIS_URL", f"redis://127.0.0.1:{find_free_port()}/0")
+    transport = httpx2.ASGITransport(create_dev_app())
+
+    async with httpx2.AsyncClient(transport=transport, base_url="http://testserver") as api:
+        response = await api.get(path)
+
+    assert response.status_code == 503
+    assert "REDIS_URL" in response.json()["message"]
