@@ -10,10 +10,10 @@
 {% call ui.page_header(card.owner_name, subtitle=card.name ~ " member card", back=("Member cards", "/admin/member-cards")) %}
   {% if is_owner and is_paid %}
   {% if not is_erased(card) %}
-  {{ ui.link_button("Adjust credits", card_path ~ "/credits", "diff", "secondary") }}
-  {{ ui.link_button("Change expiry", card_path ~ "/expiry", "calendar", "secondary") }}
+  {{ ui.link_button("Adjust credits", card_path ~ "/credits", "diff", "quiet") }}
+  {{ ui.link_button("Change expiry", card_path ~ "/expiry", "calendar", "quiet") }}
   {% endif %}
-  {{ ui.link_button("Refund", card_path ~ "/refund", "undo-2", "secondary danger") }}
+  {{ ui.link_button("Refund", card_path ~ "/refund", "undo-2", "quiet danger") }}
   {% endif %}
 {% endcall %}
 <div class="columns">

@@ -14,7 +14,7 @@
 ) %}
   {% if report %}
   {% for content in ["report", "bookings", "payments"] %}
-  <a class="button secondary small" href="{{ build_url('/admin/reports/export', content=content, studio=studio.id, first_day=report.period.first_day, last_day=report.period.last_day) }}">
+  <a class="button quiet small" href="{{ build_url('/admin/reports/export', content=content, studio=studio.id, first_day=report.period.first_day, last_day=report.period.last_day) }}">
     {{ icon("download", size=16) }}<span class="visually-hidden">Download a spreadsheet of the</span> {{ content | capitalize }}
   </a>
   {% endfor %}
