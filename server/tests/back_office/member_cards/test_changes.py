@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from lentur.bookings.models import Booking
+from lentur.cards.models import LedgerEntry
 from lentur.cards.tasks import process_card_deadlines
 from lentur.payments.models import Payment
 from tests.back_office.browser import get_field_error, get_input_value, get_page_text
@@ -52,12 +53,13 @@ async def test_adjustment_is_in_the_ledger_with_its_admin_and_reason(owner, card
     assert "Credits adjusted Ayu Lestari · Late start" in text
 
 
-async def test_double_submission_adjusts_once(owner, card, card_path, reload_row):
+async def test_double_submission_adjusts_once(owner, card, card_path, reload_row, fetch_rows):
     await asyncio.gather(
         *(owner.submit_form(f"{card_path}/credits", CREDIT_FIELDS) for _ in range(3))
     )
 
     assert (await reload_row(card)).credits_left == 7
+    assert sorted(await fetch_rows(select(LedgerEntry.credit_change))) == [2, 5]
 
 
 async def test_adjustment_of_a_stale_balance_shows_the_current_one(owner, card_path):
