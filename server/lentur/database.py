@@ -3,7 +3,7 @@
 import enum
 from datetime import datetime
 from decimal import Decimal
-from typing import Annotated, Any
+from typing import Annotated, Any, ClassVar
 
 from pydantic import PostgresDsn
 from sqlalchemy import (
@@ -60,7 +60,7 @@ class Base(DeclarativeBase):
             "pk": "pk_%(table_name)s",
         }
     )
-    type_annotation_map = {  # noqa: RUF012 (DeclarativeBase declares it as a ClassVar)
+    type_annotation_map: ClassVar = {
         str: Text,
         datetime: DateTime(timezone=True),
         list[str]: ARRAY(Text),
