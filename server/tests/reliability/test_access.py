@@ -33,7 +33,7 @@ def classify_page_response(response, route):
     return ALLOWED if response.status_code in statuses else response.status_code
 
 
-async def open_socket_as(port, path, headers):
+async def get_socket_outcome(port, path, headers):
     token = headers.get("Authorization", "").removeprefix("Bearer ")
     # Only a trainer's token, a JWT, holds dots.
     message = {"trainerToken" if "." in token else "deviceToken": token or None}
@@ -90,7 +90,7 @@ async def test_socket_admits_only_its_roles(runtime, scenario, name):
     async with serve_api(runtime.settings) as (port, _):
         await (await open_subscription(port)).close()
         outcomes = {
-            role: await open_socket_as(port, name.split()[1], scenario.headers_by_role[role])
+            role: await get_socket_outcome(port, name.split()[1], scenario.headers_by_role[role])
             for role in ROLES
         }
 

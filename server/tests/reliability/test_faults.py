@@ -12,10 +12,7 @@ from lentur.adapters import Adapters
 from lentur.migrations.runner import migrate_database
 from lentur.runtime import Runtime
 from tests.live.support import open_socket, serve_api, wait_for_close_code
-from tests.processes import (
-    find_free_port,
-    kill_process_group,
-)
+from tests.processes import find_free_port, kill_process_group
 from tests.reliability.booking_load import BookingLoad
 from tests.reliability.servers import create_cluster, create_http_client, open_api, run_api
 

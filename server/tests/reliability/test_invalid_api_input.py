@@ -1,4 +1,4 @@
-"""Each parameter, header and field of each valid request, replaced in turn by a hostile value."""
+"""Each parameter, header and field of each valid request, replaced in turn by invalid values."""
 
 import copy
 import re
@@ -61,7 +61,7 @@ def test_the_valid_requests_set_every_declared_input(shared_app, scenario):
         assert inputs == list_declared_inputs(specification, operation), route.name
 
 
-async def test_a_hostile_value_in_any_input_is_refused(api, scenario):
+async def test_an_invalid_value_in_any_input_is_refused(api, scenario):
     """`test_access` shows that each request succeeds while it is unchanged."""
     unrefused = []
     for route in API_ROUTES:
@@ -75,7 +75,7 @@ async def test_a_hostile_value_in_any_input_is_refused(api, scenario):
     assert unrefused == []
 
 
-async def test_a_hostile_bearer_token_is_refused(api, scenario):
+async def test_an_invalid_bearer_token_is_refused(api, scenario):
     for route in (route for route in API_ROUTES if route.access["anonymous"] == 401):
         request = route.build_request(scenario)
         for token in (*INVALID_STRINGS, "a.b.c", ""):

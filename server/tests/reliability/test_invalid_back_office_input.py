@@ -1,4 +1,4 @@
-"""Hostile values in each path, query and form field that the back office's pages offer."""
+"""Invalid values in each path, query and form field that the back office's pages offer."""
 
 import base64
 from datetime import date
@@ -104,7 +104,7 @@ def list_invalid_query_values(parameter):
     return [*UNSTORABLE_TEXTS, OVERLONG_TEXT, *(EXTREME_DATES if is_date else [])]
 
 
-async def test_a_hostile_path_or_query_value_is_refused(api, shared_app, scenario):
+async def test_an_invalid_path_or_query_value_is_refused(api, shared_app, scenario):
     contexts, unrefused = list_app_routes(shared_app.routes), []
     for route in BACK_OFFICE_ROUTES:
         request = route.build_request(scenario)

@@ -17,7 +17,7 @@ async def proxied_api(shared_app):
         yield api
 
 
-async def register_from(api, *forwarded_addresses):
+async def register_devices(api, *forwarded_addresses):
     """Return the status of one registration for each X-Forwarded-For value."""
     body = {"deviceId": "phone", "platform": "ios"}
     return [
@@ -27,27 +27,27 @@ async def register_from(api, *forwarded_addresses):
 
 
 async def test_each_client_behind_a_trusted_proxy_has_its_own_limit(proxied_api, runtime):
-    statuses = await register_from(proxied_api, FIRST_CLIENT, SECOND_CLIENT, FIRST_CLIENT)
+    statuses = await register_devices(proxied_api, FIRST_CLIENT, SECOND_CLIENT, FIRST_CLIENT)
 
     assert statuses == [201, 201, 429]
 
 
 async def test_an_address_that_a_client_prepends_is_ignored(proxied_api, runtime):
-    statuses = await register_from(proxied_api, FIRST_CLIENT, f"{SECOND_CLIENT}, {FIRST_CLIENT}")
+    statuses = await register_devices(proxied_api, FIRST_CLIENT, f"{SECOND_CLIENT}, {FIRST_CLIENT}")
 
     assert statuses == [201, 429]
 
 
 async def test_the_addresses_of_one_ipv6_subnet_share_a_limit(proxied_api, runtime):
-    statuses = await register_from(proxied_api, "2001:db8::1", "2001:db8::2", "2001:db8:1::1")
+    statuses = await register_devices(proxied_api, "2001:db8::1", "2001:db8::2", "2001:db8:1::1")
 
     assert statuses == [201, 429, 201]
 
 
 async def test_a_malformed_forwarded_address_is_limited_like_any_other(proxied_api, runtime):
-    assert await register_from(proxied_api, "a:b:z", "a:b:z") == [201, 429]
+    assert await register_devices(proxied_api, "a:b:z", "a:b:z") == [201, 429]
 
 
 async def test_the_header_of_an_untrusted_peer_is_ignored(runtime):
     async with open_api(runtime.settings, FORWARDED_ALLOW_IPS=OTHER_PROXY, **LIMIT) as api:
-        assert await register_from(api, FIRST_CLIENT, SECOND_CLIENT) == [201, 429]
+        assert await register_devices(api, FIRST_CLIENT, SECOND_CLIENT) == [201, 429]

@@ -22,7 +22,7 @@ BLOCKED_TRANSACTION_COUNT = text(
 )
 
 
-async def start_in_order(runtime, *coroutines):
+async def start_tasks_in_order(runtime, *coroutines):
     """Start each coroutine once the earlier ones have finished or are waiting for a lock."""
     tasks = []
 
@@ -40,7 +40,7 @@ async def start_in_order(runtime, *coroutines):
 async def queue_behind_class_lock(runtime, class_session, *coroutines):
     async with runtime.open_transaction() as session:
         await lock_class(session, class_session.id)
-        results = await start_in_order(runtime, *coroutines)
+        results = await start_tasks_in_order(runtime, *coroutines)
     return await results
 
 
