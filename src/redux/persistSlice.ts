@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { Reducer } from '@reduxjs/toolkit'
 import { createMigrate, type MigrationManifest, persistReducer } from 'redux-persist'
+import { sliceStorage } from './sliceStorage'
 
 type Options<State> = {
   /** Maps each version after the first to the function that upgrades stored state to it. */
@@ -19,7 +19,7 @@ export function persistSlice<State extends object>(
     {
       key: slice.name,
       migrate: createMigrate(migrations),
-      storage: AsyncStorage,
+      storage: sliceStorage,
       // After the default timeout, a slow read would be overwritten with the initial state.
       timeout: 0,
       version,

@@ -10,6 +10,8 @@ import { persistSlice } from './persistSlice'
 import type { AppThunk } from './store'
 
 const MAX_STORED_DAY_COUNT = 60
+/** Keeps the slice under the 2 MB that Android can read from one AsyncStorage key. */
+const MAX_STORED_SESSION_COUNT = 1000
 const PREFETCH_DAY_COUNT = 7
 const PREFETCH_MAX_AGE_MS = 5 * MINUTE_MS
 
@@ -29,7 +31,15 @@ function getDayKey(studioId: string, date: CalendarDate): string {
 
 function keepLatestDays(days: ScheduleState['days']): ScheduleState['days'] {
   const latestFirst = Object.entries(days).sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt)
-  return Object.fromEntries(latestFirst.slice(0, MAX_STORED_DAY_COUNT))
+  const keptDays: ScheduleState['days'] = {}
+  let sessionCount = 0
+  for (const [key, day] of latestFirst.slice(0, MAX_STORED_DAY_COUNT)) {
+    if (sessionCount < MAX_STORED_SESSION_COUNT) {
+      keptDays[key] = day
+      sessionCount += day.sessions.length
+    }
+  }
+  return keptDays
 }
 
 const slice = createSlice({
