@@ -1,4 +1,4 @@
-import { createEntityAdapter, createSlice, type EntityState } from '@reduxjs/toolkit'
+import { createEntityAdapter, createSlice, type EntityState, isAnyOf } from '@reduxjs/toolkit'
 import { api, type BookingPage, type BookingResponse } from '../api/generated'
 import { getTimestamp } from '../global/dates'
 import { hasEnded } from '../global/sessions'
@@ -12,7 +12,11 @@ const MAX_TICKET_COUNT = 500
 type TicketsState = EntityState<LocalTicket, string> & {
   /** Whether the pages of older bookings have been read once. */
   isHistoryComplete: boolean
+  /** For each list request in flight, the bookings that this phone has changed since it began. */
+  staleIdsByRequestId: Record<string, string[]>
 }
+
+type ResponseMeta = { fulfilledTimeStamp: number; requestId: string }
 
 const adapter = createEntityAdapter({
   selectId: (ticket: LocalTicket) => ticket.bookingId,
@@ -20,7 +24,10 @@ const adapter = createEntityAdapter({
     getTimestamp(a.sessionSnapshot.startsAt) - getTimestamp(b.sessionSnapshot.startsAt),
 })
 
-const initialState: TicketsState = adapter.getInitialState({ isHistoryComplete: false })
+const initialState: TicketsState = adapter.getInitialState({
+  isHistoryComplete: false,
+  staleIdsByRequestId: {},
+})
 
 /** Adds or updates tickets. Only the size limit removes any, the earliest class first. */
 function saveBookings(state: TicketsState, bookings: BookingResponse[], receivedAt: number): void {
@@ -33,10 +40,25 @@ function saveBookings(state: TicketsState, bookings: BookingResponse[], received
 
 function saveBooking(
   state: TicketsState,
-  { meta, payload }: { meta: { fulfilledTimeStamp: number }; payload: BookingResponse },
+  { meta, payload }: { meta: ResponseMeta; payload: BookingResponse },
 ): void {
   saveBookings(state, [payload], meta.fulfilledTimeStamp)
+  Object.values(state.staleIdsByRequestId).forEach((staleIds) => staleIds.push(payload.id))
 }
+
+/** Stores `page`, except the bookings whose stored tickets are newer than its request. */
+function savePage(state: TicketsState, page: BookingPage, meta: ResponseMeta): void {
+  const staleIds = state.staleIdsByRequestId[meta.requestId] ?? []
+  const bookings = page.items.filter(({ id }) => !staleIds.includes(id))
+  saveBookings(state, bookings, meta.fulfilledTimeStamp)
+  adapter.updateMany(
+    state,
+    page.movedBookingIds.map((id) => ({ changes: { status: 'moved' }, id })),
+  )
+  state.isHistoryComplete ||= page.nextCursor === null || state.ids.length === MAX_TICKET_COUNT
+}
+
+const { cancelBooking, changeBooking, createBooking, listBookings } = api.endpoints
 
 const slice = createSlice({
   name: 'tickets',
@@ -45,18 +67,23 @@ const slice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(clientErased, () => initialState)
-      .addMatcher(api.endpoints.createBooking.matchFulfilled, saveBooking)
-      .addMatcher(api.endpoints.changeBooking.matchFulfilled, saveBooking)
-      .addMatcher(api.endpoints.cancelBooking.matchFulfilled, saveBooking)
-      .addMatcher(api.endpoints.listBookings.matchFulfilled, (state, { meta, payload }) => {
-        saveBookings(state, payload.items, meta.fulfilledTimeStamp)
-        adapter.updateMany(
-          state,
-          payload.movedBookingIds.map((id) => ({ changes: { status: 'moved' }, id })),
-        )
-        state.isHistoryComplete ||=
-          payload.nextCursor === null || state.ids.length === MAX_TICKET_COUNT
+      .addMatcher(createBooking.matchFulfilled, saveBooking)
+      .addMatcher(changeBooking.matchFulfilled, saveBooking)
+      .addMatcher(cancelBooking.matchFulfilled, saveBooking)
+      .addMatcher(listBookings.matchPending, (state, { meta }) => {
+        state.staleIdsByRequestId[meta.requestId] = []
       })
+      .addMatcher(listBookings.matchFulfilled, (state, { meta, payload }) => {
+        savePage(state, payload, meta)
+      })
+      .addMatcher(
+        isAnyOf(listBookings.matchFulfilled, listBookings.matchRejected),
+        (state, { meta }) => {
+          state.staleIdsByRequestId = Object.fromEntries(
+            Object.entries(state.staleIdsByRequestId).filter(([id]) => id !== meta.requestId),
+          )
+        },
+      )
   },
 })
 

@@ -12,7 +12,7 @@ import {
   setOnline,
   waitForIdle,
 } from '../support/render'
-import { getRequests, serveBookings, server } from '../support/server'
+import { deferReply, getRequests, serveBookings, server } from '../support/server'
 
 /** Builds one booking a day, from `firstDate`. */
 function buildDailyBookings(count, firstDate = '2027-01-12') {
@@ -131,6 +131,21 @@ describe('reconciliation', () => {
     await pressControl(/Deep Stretch/)
 
     expect(screen.getByText(text)).toBeVisible()
+  })
+
+  test('does not revive a ticket that was cancelled while the list was in flight', async () => {
+    const { store } = await createTestStore()
+    const deferredList = deferReply(server.onGet('/bookings'))
+    store.dispatch(api.endpoints.listBookings.initiate({}))
+    await waitForIdle()
+    server.onPost('/bookings/booking/cancel').reply(200, buildBooking({ status: 'cancelled' }))
+    await store.dispatch(api.endpoints.cancelBooking.initiate({ id: 'booking' }))
+    server.onGet('/bookings').networkError()
+
+    deferredList.send(200, buildBookingPage([buildBooking()]))
+    await waitForIdle()
+
+    expect(selectTickets(store.getState())).toMatchObject([{ status: 'cancelled' }])
   })
 
   test('reads the pages of past bookings once', async () => {

@@ -54,3 +54,13 @@ export function getRequests(method, url) {
 export function buildError(code, details = {}) {
   return { code, message: code, ...details }
 }
+
+/** Makes the requests of `handler` wait until the test calls `send` with their response. */
+export function deferReply(handler) {
+  let resolveReply
+  const reply = new Promise((resolve) => {
+    resolveReply = resolve
+  })
+  handler.reply(() => reply)
+  return { send: (status, body?) => resolveReply([status, body]) }
+}
