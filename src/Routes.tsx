@@ -37,8 +37,13 @@ export default function Routes({ onReady }: Props): ReactElement {
             <Stack.Screen component={JoinWaitlist} name="JoinWaitlist" />
             <Stack.Screen component={MoveBooking} name="MoveBooking" />
             <Stack.Screen component={ChangeReview} name="ChangeReview" />
-            <Stack.Screen component={Ticket} name="Ticket" />
-            <Stack.Screen component={Chat} name="Chat" />
+            {/* With `getId`, a tapped push opens a new screen and does not reuse the open one. */}
+            <Stack.Screen
+              component={Ticket}
+              getId={({ params }) => params.bookingId}
+              name="Ticket"
+            />
+            <Stack.Screen component={Chat} getId={({ params }) => params.studioId} name="Chat" />
             <Stack.Screen component={Restore} name="Restore" />
             <Stack.Screen component={TrainerSignIn} name="TrainerSignIn" />
           </>

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { navigationRef } from '../../src/global/navigation'
 import { buildBooking, buildSession, CANGGU } from '../support/builders'
-import { navigateTo, renderApp, waitForIdle } from '../support/render'
+import { navigateTo, pressControl, renderApp, waitForIdle } from '../support/render'
 import { serveBookings, serveSessions } from '../support/server'
 import { createServices, signInAsTrainer } from './support'
 
@@ -38,6 +38,17 @@ test.each([
   await tapPush(services, buildPush(data))
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params })
+})
+
+test('a tap on another booking’s push keeps the open ticket behind it', async () => {
+  serveBookings([buildBooking(), buildBooking({ id: 'other' })])
+  const { services } = await renderApp()
+  await navigateTo('Ticket', { bookingId: 'other' })
+  await tapPush(services, REMINDER)
+
+  await pressControl('Back')
+
+  expect(navigationRef.getCurrentRoute().params).toEqual({ bookingId: 'other' })
 })
 
 test('a tap that launches the app shows the ticket', async () => {
