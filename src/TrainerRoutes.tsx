@@ -1,6 +1,7 @@
 import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack'
 import type { ReactElement } from 'react'
 import useRosterQuery from './hooks/trainer/useRosterQuery'
+import useTrainerLanguageSync from './hooks/trainer/useTrainerLanguageSync'
 import useStackOptions from './hooks/useStackOptions'
 import ClassRoster from './screens/trainer/ClassRoster'
 import RosterHome from './screens/trainer/RosterHome'
@@ -22,6 +23,7 @@ const Stack = createStackNavigator<TrainerStackParams>()
 export default function TrainerRoutes(): ReactElement {
   const screenOptions = useStackOptions()
   useRosterQuery()
+  useTrainerLanguageSync()
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen component={RosterHome} name="RosterHome" />

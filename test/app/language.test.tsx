@@ -3,6 +3,7 @@ import { createFakeServices } from '../../dev/fakes'
 import { buildSession } from '../support/builders'
 import { pressControl, renderApp, restartApp, setOnline } from '../support/render'
 import { getRequests, server, serveSessions } from '../support/server'
+import { renderTrainerApp } from '../trainer/support'
 
 function renderWithPhoneLanguages(languageCodes) {
   const services = createFakeServices()
@@ -65,4 +66,12 @@ test('a language chosen offline reaches the server on reconnect', async () => {
   await setOnline(services, true)
 
   expect(getLastSentLanguage()).toBe('id')
+})
+
+test("the server is told a trainer's chosen language", async () => {
+  await renderTrainerApp()
+
+  await chooseIndonesian()
+
+  expect(getRequests('post', '/auth/refresh').at(-1).headers['Accept-Language']).toBe('id')
 })
