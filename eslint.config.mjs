@@ -8,6 +8,9 @@ import tseslint from 'typescript-eslint'
 
 const JEST_FILES = ['test/**', '**/*.test.{ts,tsx}']
 
+/** Helpers that fail their test: a capture checks accessibility. */
+const E2E_ASSERTIONS = ['capture', 'captureBackOffice', 'waitForPlayback']
+
 const BUNDLE_SIZE_PATHS = [
   {
     name: 'lucide-react-native',
@@ -85,7 +88,11 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-restricted-imports': restrictImports([DEV_CODE_PATTERN]) },
   },
   { files: JEST_FILES, extends: [jest.configs['flat/recommended']] },
-  { files: ['e2e/**'], extends: [playwright.configs['flat/recommended']] },
+  {
+    files: ['e2e/**'],
+    extends: [playwright.configs['flat/recommended']],
+    rules: { 'playwright/expect-expect': ['error', { assertFunctionNames: E2E_ASSERTIONS }] },
+  },
   { files: ['*.{js,mjs}', 'scripts/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['server/lentur/back_office/static/**/*.js'],

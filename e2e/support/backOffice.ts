@@ -1,6 +1,9 @@
 import { expect, type Page } from '@playwright/test'
 
 import type { Account } from './AcceptanceServer'
+import { waitForMatchingMail } from './mail'
+
+const PASSWORD_LINK = /http\S+\/admin\/password\/[\w-]+/
 
 export async function signIn(page: Page, admin: Pick<Account, 'email' | 'password'>) {
   await page.goto('/admin/sign-in')
@@ -30,19 +33,10 @@ export async function followLink(page: Page, name: string) {
 
 /** Waits for an invitation or a reset in the dev mailbox, and returns its link. */
 export async function waitForPasswordLink(page: Page, email: string) {
-  let link = ''
-  await expect
-    .poll(
-      async () => {
-        const response = await page.request.get('/dev/mail.json', { params: { to: email } })
-        const messages = (await response.json()) as { text: string }[]
-        return (link =
-          /http\S+\/admin\/password\/[\w-]+/.exec(messages.at(-1)?.text ?? '')?.[0] ?? '')
-      },
-      { message: `a password link for ${email}`, timeout: 60_000 },
-    )
-    .not.toBe('')
-  return link
+  const mail = await waitForMatchingMail(page.request, email, ({ text }) =>
+    PASSWORD_LINK.test(text),
+  )
+  return PASSWORD_LINK.exec(mail.text)?.[0] ?? ''
 }
 
 export async function choosePassword(page: Page, password: string) {

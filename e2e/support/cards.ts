@@ -1,7 +1,8 @@
-import { type APIRequestContext, expect } from '@playwright/test'
+import type { APIRequestContext } from '@playwright/test'
 
 import type { AcceptanceServer } from './AcceptanceServer'
 import { CONTACT, fillContact, getButton } from './booking'
+import { waitForNewMailText } from './mail'
 import type { Phone } from './Phone'
 
 export async function openCardsView(phone: Phone, view: 'mine' | 'packages') {
@@ -42,34 +43,14 @@ export function settleStorePayments(server: AcceptanceServer, state: 'declined' 
   return server.send('POST', `/store-purchases/settle?state=${state}`)
 }
 
-async function listMail(request: APIRequestContext) {
-  const response = await request.get('/dev/mail.json', { params: { to: CONTACT.email } })
-  return (await response.json()) as { id: string; subject: string; text: string }[]
-}
-
-/** Runs `trigger`, and returns the first new email to `CONTACT` whose text matches `pattern`. */
-export async function waitForMail(
-  request: APIRequestContext,
-  pattern: RegExp,
-  trigger: () => Promise<unknown>,
-) {
-  const earlierIds = (await listMail(request)).map(({ id }) => id)
-  const findMail = async () =>
-    (await listMail(request)).find(({ id, text }) => !earlierIds.includes(id) && pattern.test(text))
-  await trigger()
-  await expect.poll(findMail, { timeout: 30_000 }).toBeDefined()
-  return findMail()
-}
-
 /** Submits the email form of the Restore screen, and returns the mailed code. */
 export async function requestRestoreCode(phone: Phone, request: APIRequestContext) {
   const { page, t } = phone
-  const codePattern = /^\s*(\d{6})\s*$/m
   await page.getByRole('textbox', { name: t('contact.email') }).fill(CONTACT.email)
-  const mail = await waitForMail(request, codePattern, () =>
+  const codeLine = await waitForNewMailText(request, CONTACT.email, /^\s*\d{6}\s*$/m, () =>
     getButton(phone, t('cards:restore.email.submit')).click(),
   )
-  return codePattern.exec(mail.text)[1]
+  return codeLine.trim()
 }
 
 export async function submitRestoreCode(phone: Phone, code: string) {

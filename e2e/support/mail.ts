@@ -1,14 +1,41 @@
-import { expect, type Page } from '@playwright/test'
+import { type APIRequestContext, expect, type Page } from '@playwright/test'
 
-type SentMail = { attachments: Record<string, string>; html: string; subject: string; text: string }
+type SentMail = { html: string; id: string; subject: string; text: string }
+
+async function listMail(request: APIRequestContext, address: string) {
+  const response = await request.get('/dev/mail.json', { params: { to: address } })
+  return (await response.json()) as SentMail[]
+}
+
+/** Waits for an email to `address` that satisfies `isMatch`, and returns the latest one. */
+export async function waitForMatchingMail(
+  request: APIRequestContext,
+  address: string,
+  isMatch: (mail: SentMail) => boolean,
+) {
+  const findMail = async () => (await listMail(request, address)).findLast(isMatch)
+  await expect.poll(findMail, { message: `an email to ${address}`, timeout: 60_000 }).toBeDefined()
+  return (await findMail()) as SentMail
+}
 
 /** Waits for an email to `address` whose subject contains `subject`, and returns it. */
-export async function waitForMail(page: Page, address: string, subject: string) {
-  let mail: SentMail
-  await expect(async () => {
-    const response = await page.request.get('/dev/mail.json', { params: { to: address } })
-    mail = ((await response.json()) as SentMail[]).find((item) => item.subject.includes(subject))
-    expect(mail, `an email about "${subject}"`).toBeDefined()
-  }).toPass({ timeout: 60_000 })
-  return mail
+export function waitForMail(page: Page, address: string, subject: string) {
+  return waitForMatchingMail(page.request, address, (mail) => mail.subject.includes(subject))
+}
+
+/** Runs `trigger`, and returns the match of `pattern` in an email that `address` gets after it. */
+export async function waitForNewMailText(
+  request: APIRequestContext,
+  address: string,
+  pattern: RegExp,
+  trigger: () => Promise<unknown>,
+) {
+  const earlierIds = (await listMail(request, address)).map(({ id }) => id)
+  await trigger()
+  const mail = await waitForMatchingMail(
+    request,
+    address,
+    ({ id, text }) => !earlierIds.includes(id) && pattern.test(text),
+  )
+  return pattern.exec(mail.text)?.[0] ?? ''
 }
