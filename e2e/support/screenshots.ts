@@ -32,6 +32,8 @@ export async function capturePage(page: Page, name: string, options: CaptureOpti
   for (const size of sizes) {
     const directory = path.join(OUTPUT_DIRECTORY, `${group}-${size.width}x${size.height}`)
     await page.setViewportSize(size)
+    // A full-page screenshot of a scrolled page shows its sticky bars out of position.
+    await page.evaluate(() => window.scrollTo(0, 0))
     if (scrollTo) {
       // The first call waits for the layout of the new size.
       await scrollTo.scrollIntoViewIfNeeded()
@@ -89,6 +91,8 @@ function findSmallTargets(page: Page) {
 
 async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // The pages have no frames, and the default mode opens a second page for each analysis.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze()
   return violations

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../global/theme'
 import IconButton from './IconButton'
 import Text from './Text'
@@ -14,11 +14,12 @@ type Props = {
 }
 
 export default function HeaderAction({ icon, label, onPress }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions()
   if (icon) {
     return <IconButton color="onPrimary" icon={icon} label={label} onPress={onPress} />
   }
   return (
-    <Touchable onPress={onPress} style={styles.link}>
+    <Touchable onPress={onPress} style={[styles.link, fontScale > 1 && styles.wrappedLink]}>
       <Text
         align="right"
         color="onPrimary"
@@ -33,9 +34,10 @@ export default function HeaderAction({ icon, label, onPress }: Props): ReactElem
 const styles = StyleSheet.create({
   link: {
     justifyContent: 'center',
-    maxWidth: 120,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
+  // An enlarged label takes two lines, so that the title keeps its width.
+  wrappedLink: { maxWidth: 88 },
 })

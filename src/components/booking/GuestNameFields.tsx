@@ -20,7 +20,7 @@ export default function GuestNameFields({ isKidsClass, readOnly }: Props): React
   const { errors } = useFormState<BookingForm>()
   const [isOpened, setIsOpened] = useState(isKidsClass || guestNames.some(Boolean))
   const isExpanded = isOpened || errors.guestNames !== undefined
-  const texts = isKidsClass ? 'children' : 'guests'
+  const keyPrefix = isKidsClass ? 'children' : 'guests'
   return (
     <View>
       <Touchable
@@ -28,7 +28,7 @@ export default function GuestNameFields({ isKidsClass, readOnly }: Props): React
         onPress={() => setIsOpened(!isExpanded)}
         style={styles.toggle}>
         <Text style={styles.title} variant="smallMedium">
-          {t(`${texts}.title`)}{' '}
+          {t(`${keyPrefix}.title`)}{' '}
           <Text color="textSecondary" variant="caption">
             {t('optional')}
           </Text>
@@ -38,7 +38,7 @@ export default function GuestNameFields({ isKidsClass, readOnly }: Props): React
       {isExpanded && (
         <View style={styles.fields}>
           <Text color="textSecondary" variant="caption">
-            {t(`${texts}.hint`)}
+            {t(`${keyPrefix}.hint`)}
           </Text>
           {guestNames.map((_name, index) => (
             <FormField
@@ -46,7 +46,9 @@ export default function GuestNameFields({ isKidsClass, readOnly }: Props): React
               autoComplete="off"
               autoCorrect={false}
               key={index}
-              label={[t(`${texts}.field`), guestNames.length > 1 ? index + 1 : ''].join(' ').trim()}
+              label={[t(`${keyPrefix}.field`), guestNames.length > 1 ? index + 1 : '']
+                .join(' ')
+                .trim()}
               name={`guestNames.${index}`}
               readOnly={readOnly}
             />

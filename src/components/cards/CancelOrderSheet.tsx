@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { getErrorCode, getErrorMessage } from '../../api/errors'
 import { type MemberCardResponse, useCancelPurchaseMutation } from '../../api/generated'
 import { getRefusalMessage } from '../../global/cards'
-import { showToast } from '../../global/toast'
-import ConfirmationSheet from '../ConfirmationSheet'
+import CancellationSheet from '../CancellationSheet'
 
 type Props = { card: MemberCardResponse; onClose: () => void }
 
@@ -12,24 +11,14 @@ export default function CancelOrderSheet({ card, onClose }: Props): ReactElement
   const { t } = useTranslation('cards')
   const [cancelPurchase, { error, isLoading }] = useCancelPurchaseMutation()
 
-  async function cancelOrder(): Promise<void> {
-    const { data } = await cancelPurchase({ ref: card.paymentRef })
-    if (data) {
-      onClose()
-      showToast('success', t('cancel.done'))
-    }
-  }
-
   return (
-    <ConfirmationSheet
+    <CancellationSheet
       busy={isLoading}
-      cancelLabel={t('cancel.keep')}
-      confirmLabel={t('cancel.action')}
       error={error && (getRefusalMessage(getErrorCode(error)) ?? getErrorMessage(error))}
       message={t('cancel.message', { name: card.name })}
+      namespace="cards"
       onClose={onClose}
-      onConfirm={() => void cancelOrder()}
-      title={t('cancel.title')}
+      sendRequest={() => cancelPurchase({ ref: card.paymentRef })}
       visible
     />
   )

@@ -6,6 +6,7 @@ import type { MemberCardResponse } from '../../api/generated'
 import { type CardState, describeIncludedServices, formatLastDay } from '../../global/cards'
 import { joinParts } from '../../global/text'
 import { colors, COMPACT_FONT_SCALE, radius, sizes, spacing } from '../../global/theme'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import useIsNarrow from '../../hooks/useIsNarrow'
 import ArcMotif from '../ArcMotif'
 import Icon from '../Icon'
@@ -20,6 +21,7 @@ type Props = { card: MemberCardResponse; onPress: () => void; state: CardState }
 export default function MemberCard({ card, onPress, state }: Props): ReactElement {
   const { t } = useTranslation(['cards', 'common'])
   const isNarrow = useIsNarrow()
+  const isLargeText = useIsLargeText()
   const classTypes = card.coveredClassTypes.map((type) => t(`common:classTypes.${type}`))
   const includedServices = describeIncludedServices(card)
   // An adjustment can raise the balance above the credits that were bought.
@@ -29,11 +31,21 @@ export default function MemberCard({ card, onPress, state }: Props): ReactElemen
       : t('card.creditsLeftOf', { count: card.credits })
   return (
     <Touchable onPress={onPress} style={styles.card}>
-      <ArcMotif size={isNarrow ? 170 : 250} style={isNarrow ? styles.narrowMotif : styles.motif} />
-      <View style={styles.face}>
-        <View style={[styles.brand, isNarrow && styles.narrowBrand]}>
+      {!isLargeText && (
+        <ArcMotif
+          size={isNarrow ? 170 : 250}
+          style={isNarrow ? styles.narrowMotif : styles.motif}
+        />
+      )}
+      <View style={styles.content}>
+        <View
+          style={[styles.brand, isNarrow && styles.narrowBrand, isLargeText && styles.wideBrand]}>
           <Logo />
-          <Text color="onPrimary" style={styles.name} variant="title">
+          <Text
+            color="onPrimary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.name}
+            variant="title">
             {card.name}
           </Text>
         </View>
@@ -69,10 +81,10 @@ export default function MemberCard({ card, onPress, state }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   balance: { fontSize: 44, lineHeight: 50 },
-  brand: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, marginRight: 96 },
+  brand: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.md, marginRight: 96 },
   card: { backgroundColor: colors.primary, borderRadius: radius.ticket, overflow: 'hidden' },
   details: { marginTop: 'auto', paddingTop: spacing.lg },
-  face: { gap: spacing.sm, minHeight: 172, padding: spacing.gutter, paddingBottom: spacing.lg },
+  content: { gap: spacing.sm, minHeight: 172, padding: spacing.gutter, paddingBottom: spacing.lg },
   footer: {
     alignItems: 'center',
     backgroundColor: colors.onPrimaryFill,
@@ -82,7 +94,8 @@ const styles = StyleSheet.create({
   },
   footerLabel: { flex: 1 },
   motif: { right: -75, top: -70 },
-  name: { flex: 1, letterSpacing: 0.5, textTransform: 'uppercase' },
+  name: { flex: 1, letterSpacing: 0.5, paddingTop: 2, textTransform: 'uppercase' },
   narrowBrand: { marginRight: 48 },
   narrowMotif: { right: -60, top: -55 },
+  wideBrand: { marginRight: 0 },
 })

@@ -30,7 +30,7 @@ export default function DayHeading(props: Props): ReactElement {
         style={styles.date}
         variant="titleSmall">
         {dayName ? `${dayName}, ${formatDate(date, 'dayMonth')}` : formatDate(date, 'long')}{' '}
-        <Text color="textSecondary" variant="caption">
+        <Text color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="caption">
           {getZoneName(timezone)}
         </Text>
       </Text>

@@ -42,7 +42,7 @@ export default function SessionRow({ now, onPress, session, timezone }: Props): 
           )}
         </Text>
       </RowContent>
-      <View style={isLargeText ? styles.wideOffer : styles.offer}>
+      <View style={isLargeText ? styles.wideAvailability : styles.availability}>
         <AvailabilityTag now={now} session={session} />
         <Text align="right" color={color} variant="smallMedium">
           {formatMoney(session.price)}
@@ -54,9 +54,9 @@ export default function SessionRow({ now, onPress, session, timezone }: Props): 
 
 const styles = StyleSheet.create({
   dimmed: { backgroundColor: colors.background },
-  offer: { alignItems: 'flex-end', gap: spacing.sm, maxWidth: '50%' },
+  availability: { alignItems: 'flex-end', gap: spacing.sm, maxWidth: '50%' },
   row: { ...listRow, paddingVertical: 14 },
-  wideOffer: {
+  wideAvailability: {
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',

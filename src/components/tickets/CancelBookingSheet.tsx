@@ -4,10 +4,9 @@ import { useCancelBookingMutation } from '../../api/generated'
 import { getBookingErrorMessage } from '../../global/bookingErrors'
 import { formatDateAndTime } from '../../global/dates'
 import type { LocalTicket } from '../../global/tickets'
-import { showToast } from '../../global/toast'
 import { selectMemberCards } from '../../redux/cards'
 import { useAppSelector } from '../../redux/hooks'
-import ConfirmationSheet from '../ConfirmationSheet'
+import CancellationSheet from '../CancellationSheet'
 
 type Props = { onClose: () => void; ticket: LocalTicket; visible: boolean }
 
@@ -26,29 +25,19 @@ export default function CancelBookingSheet({ onClose, ticket, visible }: Props):
     cards.find(({ id }) => id === ticket.memberCardId)?.name ?? t('cancel.unnamedCard')
   const credits = t('cancel.credits', { card: cardName, count: creditsUsed })
 
-  function close(): void {
+  function handleClose(): void {
     reset()
     onClose()
   }
 
-  async function confirm(): Promise<void> {
-    const { data } = await cancelBooking({ id: ticket.bookingId })
-    if (data) {
-      close()
-      showToast('success', t('cancel.done'))
-    }
-  }
-
   return (
-    <ConfirmationSheet
+    <CancellationSheet
       busy={isLoading}
-      cancelLabel={t('cancel.keep')}
-      confirmLabel={t('cancel.action')}
       error={error && getBookingErrorMessage(error)}
       message={creditsUsed > 0 ? `${summary} ${credits}` : summary}
-      onClose={close}
-      onConfirm={() => void confirm()}
-      title={t('cancel.title')}
+      namespace="tickets"
+      onClose={handleClose}
+      sendRequest={() => cancelBooking({ id: ticket.bookingId })}
       visible={visible}
     />
   )

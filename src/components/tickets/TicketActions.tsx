@@ -45,21 +45,21 @@ export default function TicketActions({ now, ticket }: Props): ReactElement {
     )
   }
 
-  const halfButton = { small: true, style: styles.half } as const
+  const halfWidthProps = { small: true, style: styles.halfWidth } as const
   return (
     <View style={styles.actions}>
       {isEditable && <NotificationHint />}
       {renderMainAction()}
       <View style={styles.row}>
         <Button
-          {...halfButton}
+          {...halfWidthProps}
           icon={MapPin}
           label={t('directions')}
           onPress={openDirections}
           variant="inverseOutline"
         />
         <Button
-          {...halfButton}
+          {...halfWidthProps}
           icon={Phone}
           label={t('call')}
           onPress={() => call(ticket.studio.phone)}
@@ -70,7 +70,7 @@ export default function TicketActions({ now, ticket }: Props): ReactElement {
         <View style={styles.row}>
           {(['change', 'cancel'] as const).map((sheet) => (
             <Button
-              {...halfButton}
+              {...halfWidthProps}
               disabled={!isOnline}
               key={sheet}
               label={t(`${sheet}.action`)}
@@ -93,6 +93,6 @@ export default function TicketActions({ now, ticket }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  half: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
+  halfWidth: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 })

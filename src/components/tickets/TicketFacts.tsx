@@ -15,8 +15,8 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
   const isLargeText = useIsLargeText()
   const { guestNames, partySize, services, sessionSnapshot: session, studio } = ticket
   const isKidsClass = session.type === 'kids'
-  const booker = getFirstName(ticket.name)
-  const adults = partySize === 1 ? booker : `${booker} + ${partySize - 1}`
+  const firstName = getFirstName(ticket.name)
+  const adults = partySize === 1 ? firstName : `${firstName} + ${partySize - 1}`
   const extras = services.map(({ name, qty }) => t('booking:lines.service', { name, qty }))
 
   const facts = [

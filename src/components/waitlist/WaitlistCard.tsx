@@ -31,7 +31,7 @@ export default function WaitlistCard({ entry, inset, now }: Props): ReactElement
   const { offerExpiresAt, offerId, partySize, position, session, studio } = entry
   const isOffered = entry.status === 'offered' && offerId !== null && offerExpiresAt !== null
   const isHeld = isOffered && getTimestamp(offerExpiresAt) > now
-  const exit = isHeld ? 'decline' : 'leave'
+  const keyPrefix = isHeld ? 'decline' : 'leave'
   const waitingLabel = isOffered ? t('offerExpired') : t('position', { position })
 
   function closeSheet(): void {
@@ -76,7 +76,7 @@ export default function WaitlistCard({ entry, inset, now }: Props): ReactElement
         )}
         <Button
           disabled={!isOnline}
-          label={t(`${exit}.action`)}
+          label={t(`${keyPrefix}.action`)}
           onPress={() => setIsConfirming(true)}
           small
           style={styles.action}
@@ -85,13 +85,13 @@ export default function WaitlistCard({ entry, inset, now }: Props): ReactElement
       </View>
       <ConfirmationSheet
         busy={leaving.isLoading}
-        cancelLabel={t(`${exit}.keep`)}
-        confirmLabel={t(`${exit}.confirm`)}
+        cancelLabel={t(`${keyPrefix}.keep`)}
+        confirmLabel={t(`${keyPrefix}.confirm`)}
         error={leaving.error && getBookingErrorMessage(leaving.error)}
-        message={t(`${exit}.message`, { title: session.title })}
+        message={t(`${keyPrefix}.message`, { title: session.title })}
         onClose={closeSheet}
         onConfirm={() => void leaveWaitlist({ id: entry.id })}
-        title={t(`${exit}.title`)}
+        title={t(`${keyPrefix}.title`)}
         visible={isConfirming}
       />
     </View>

@@ -48,7 +48,7 @@ export default function RosterHome({ navigation }: TrainerScreenProps<'RosterHom
       )
     }
     return (
-      <Text color="textSecondary" style={styles.freeDay}>
+      <Text color="textSecondary" style={styles.emptyDay}>
         {t('home.noClassesToday')}
       </Text>
     )
@@ -105,5 +105,5 @@ export default function RosterHome({ navigation }: TrainerScreenProps<'RosterHom
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  freeDay: { ...separator, backgroundColor: colors.surface, padding: spacing.gutter },
+  emptyDay: { ...separator, backgroundColor: colors.surface, padding: spacing.gutter },
 })
