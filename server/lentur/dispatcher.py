@@ -14,7 +14,7 @@ from lentur.settings import Settings
 logger = logging.getLogger(__name__)
 
 LIVE_EVENTS = TypeAdapter(set[LiveEvent])
-BATCH_INTERVAL_SECONDS = 0.1
+BATCH_INTERVAL_SECONDS = 0.2
 
 
 def merge_effects(batch: list[Effects]) -> Effects:
@@ -35,17 +35,18 @@ class Dispatcher:
         self.is_redis_down = False
 
     async def dispatch_effects(self, effects: Effects) -> None:
-        """Send a lone call's effects at once, and those of concurrent calls in spaced batches."""
+        """Send `effects` at once, or with the next batch if one was sent a moment ago."""
         if effects == Effects():
             return
         self.pending_effects.append(effects)
+        # The call that holds the lock sends them. Waiting for it would keep this request in memory.
+        if self.lock.locked():
+            return
         async with self.lock:
-            if not self.pending_effects:
-                return
-            await asyncio.sleep(self.next_batch_time - time.monotonic())
-            batch, self.pending_effects = self.pending_effects, []
-            await self.send_batch(merge_effects(batch))
-            if len(batch) > 1 or self.pending_effects:
+            while self.pending_effects:
+                await asyncio.sleep(self.next_batch_time - time.monotonic())
+                batch, self.pending_effects = self.pending_effects, []
+                await self.send_batch(merge_effects(batch))
                 self.next_batch_time = time.monotonic() + BATCH_INTERVAL_SECONDS
 
     async def send_batch(self, batch: Effects) -> None:

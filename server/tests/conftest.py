@@ -10,6 +10,7 @@ from dev.chat_factory import ChatFactory
 from dev.databases import delete_all_data, get_database_name, open_temporary_database
 from dev.factory import Factory
 from dev.settings import DevSettings
+from lentur import dispatcher
 from lentur.adapters import Adapters
 from lentur.main import create_app
 from lentur.notifications.models import Notification
@@ -58,6 +59,8 @@ async def runtime(shared_app, tmp_path, monkeypatch):
     settings = runtime.settings.model_copy(update={"media_directory": tmp_path / "media"})
     monkeypatch.setattr(runtime, "settings", settings)
     monkeypatch.setattr(runtime, "adapters", Adapters())
+    # The test client awaits each dispatch, which would slow consecutive writes down.
+    monkeypatch.setattr(dispatcher, "BATCH_INTERVAL_SECONDS", 0)
     await delete_all_data(runtime)
     return runtime
 

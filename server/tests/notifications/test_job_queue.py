@@ -60,6 +60,18 @@ async def test_concurrent_dispatches_lose_no_call(runtime):
     assert await runtime.redis.exists(*map(dispatcher.job_queue.build_marker_key, calls)) == 20
 
 
+async def test_dispatch_does_not_wait_for_the_batch_in_progress(runtime):
+    dispatcher = runtime.dispatcher
+    first, second = (Effects(job_calls={JobCall(generate_id())}) for _ in range(2))
+    sender = asyncio.create_task(dispatcher.dispatch_effects(first))
+    await asyncio.sleep(0)
+
+    await dispatcher.dispatch_effects(second)
+
+    assert not sender.done()
+    await sender
+
+
 def test_job_names_are_unique():
     assert len({job.name for job in ALL_JOBS}) == len(ALL_JOBS)
 
