@@ -40,6 +40,12 @@ class CancelledBy(enum.StrEnum):
     STUDIO = "studio"
 
 
+def calculate_amount_due(status: BookingStatus, total: int, paid_amount: int) -> int:
+    """The result is negative when the studio owes the client a refund."""
+    amount_owed = 0 if status is BookingStatus.CANCELLED else total
+    return amount_owed - paid_amount
+
+
 class ServiceLine(Base):
     """An extra on a booking, with the name and unit price that it had when it was booked."""
 
@@ -63,6 +69,7 @@ class Booking(Base):
         CheckConstraint("total >= 0 AND paid_amount >= 0", name="amounts"),
         UniqueConstraint("origin_device_id", "idempotency_key", name=IDEMPOTENCY_CONSTRAINT_NAME),
         Index(None, "created_at", "id"),
+        Index(None, "phone", postgresql_ops={"phone": "text_pattern_ops"}),
         build_search_index("name"),
         build_search_index("phone"),
         build_search_index("email"),
@@ -108,9 +115,7 @@ class Booking(Base):
 
     @property
     def amount_due(self) -> int:
-        """Negative when the studio owes the client a refund."""
-        amount_owed = 0 if self.status is BookingStatus.CANCELLED else self.total
-        return amount_owed - self.paid_amount
+        return calculate_amount_due(self.status, self.total, self.paid_amount)
 
 
 class BookingTransfer(Base):

@@ -6,11 +6,10 @@ from datetime import date, timedelta
 
 from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from lentur.auth.models import Account
 from lentur.bookings.errors import BookingNotFoundError
-from lentur.bookings.models import Booking, BookingStatus
+from lentur.bookings.models import Booking, BookingStatus, ServiceLine, calculate_amount_due
 from lentur.bookings.payments import record_payment
 from lentur.bookings.queries import lock_booking
 from lentur.checkins.models import SCAN_IN_EFFECT, Scan
@@ -59,18 +58,27 @@ async def list_roster_classes(
 async def list_bookings_by_class(
     session: AsyncSession, class_ids: Collection[str]
 ) -> dict[str, list[RosterBooking]]:
-    rows = await session.execute(
-        select(Booking, Scan.id)
+    """Read plain rows: a week holds hundreds of bookings, and ORM objects are slow to build."""
+    connection = await session.connection()
+    is_listed = Booking.session_id.in_(class_ids)
+    lines = await connection.execute(
+        select(ServiceLine).join(Booking).where(is_listed).order_by(ServiceLine.name)
+    )
+    lines_by_booking = defaultdict(list)
+    for line in map(dict, lines.mappings()):
+        lines_by_booking[line["booking_id"]].append(line)
+
+    rows = await connection.execute(
+        select(Booking, Scan.id.label("scan_id"))
         .outerjoin(Scan, and_(Scan.booking_id == Booking.id, SCAN_IN_EFFECT))
-        .where(Booking.session_id.in_(class_ids))
+        .where(is_listed)
         .order_by(Booking.name, Booking.id)
-        .options(joinedload(Booking.services))
     )
     bookings_by_class = defaultdict(list)
-    for booking, scan_id in rows.unique():
-        roster_booking = RosterBooking.model_validate(booking)
-        roster_booking.scan_id = scan_id
-        bookings_by_class[booking.session_id].append(roster_booking)
+    for row in map(dict, rows.mappings()):
+        row["services"] = lines_by_booking[row["id"]]
+        row["amount_due"] = calculate_amount_due(row["status"], row["total"], row["paid_amount"])
+        bookings_by_class[row["session_id"]].append(RosterBooking.model_validate(row))
     return bookings_by_class
 
 

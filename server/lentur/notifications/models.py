@@ -57,10 +57,10 @@ class Notification(Base):
     due_at: Mapped[datetime]
     expires_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
-    attempt_count: Mapped[int] = mapped_column(server_default="0")
+    attempt_count: Mapped[int] = mapped_column(default=0)
     failure_reason: Mapped[FailureReason | None]
     # A retry skips the phones that already received the push.
-    delivered_token_ids: Mapped[list[str]] = mapped_column(server_default="{}")
+    delivered_token_ids: Mapped[list[str]] = mapped_column(default=list)
 
     def has_expired(self) -> bool:
         return self.expires_at is not None and self.expires_at <= get_current_time()

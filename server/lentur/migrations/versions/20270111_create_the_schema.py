@@ -260,7 +260,7 @@ def upgrade() -> None:
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column(
             "failure_reason",
             sa.Enum(
@@ -276,9 +276,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column(
-            "delivered_token_ids", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
-        ),
+        sa.Column("delivered_token_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_notifications_account_id")
         ),
@@ -737,6 +735,13 @@ def upgrade() -> None:
         postgresql_ops={"name": "gin_trgm_ops"},
     )
     op.create_index(
+        op.f("ix_bookings_phone"),
+        "bookings",
+        ["phone"],
+        unique=False,
+        postgresql_ops={"phone": "text_pattern_ops"},
+    )
+    op.create_index(
         "ix_bookings_phone_trigrams",
         "bookings",
         ["phone"],
@@ -1003,6 +1008,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_waitlist_entries_device_id"), table_name="waitlist_entries")
     op.drop_table("waitlist_entries")
     op.drop_index(op.f("ix_bookings_session_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_phone"), table_name="bookings")
     op.drop_index(
         "ix_bookings_phone_trigrams",
         table_name="bookings",
