@@ -3,6 +3,7 @@
 Each command imports what it runs, so that an API process does not load the worker's libraries.
 """
 
+import gc
 import sys
 from typing import Annotated
 
@@ -39,8 +40,11 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run one process of the API and the back office."""
     from lentur.production import create_production_app
 
+    application = create_production_app()
+    # Full collections would otherwise traverse every imported module, and stall requests.
+    gc.freeze()
     uvicorn.run(
-        create_production_app(),
+        application,
         host=host,
         port=port,
         # Paths and queries hold password links, signed URLs and searched names.

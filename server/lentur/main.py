@@ -68,6 +68,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         version="1.0.0",
         # The interactive pages load scripts from a CDN.
         docs=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         lifespan=close_runtime_on_shutdown,
         middleware=[
             Middleware(BodyLimitResponseMiddleware),

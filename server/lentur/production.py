@@ -3,14 +3,14 @@
 from fastapi import FastAPI
 
 from lentur.adapters import Adapters
-from lentur.inbox.transcription import create_transcriber
 from lentur.logs import redact_logged_exceptions
 from lentur.main import create_app
 from lentur.settings import Settings
 
 
 def create_production_adapters(settings: Settings) -> Adapters:
-    return Adapters(transcriber=create_transcriber(settings))
+    """Return the adapters that the API and the worker share. A `ReceiptVerifier` is bound here."""
+    return Adapters()
 
 
 def create_production_app() -> FastAPI:

@@ -51,7 +51,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    database_pool_size: int = Field(default=16, ge=1)
+    database_pool_size: int = Field(default=8, ge=1)
     redis_url: RedisDsn
     redis_timeout_seconds: float = Field(default=0.5, gt=0)
     redis_key_prefix: str = "lentur"

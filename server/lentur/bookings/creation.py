@@ -12,7 +12,12 @@ from lentur.bookings.announcements import (
     publish_booking_change,
     schedule_reminder,
 )
-from lentur.bookings.models import IDEMPOTENCY_CONSTRAINT_NAME, Booking
+from lentur.bookings.models import (
+    IDEMPOTENCY_CONSTRAINT_NAME,
+    Booking,
+    BookingStatus,
+    generate_ticket_code,
+)
 from lentur.bookings.orders import apply_order
 from lentur.bookings.queries import get_booking
 from lentur.bookings.schemas import BookingRequest, DeskBookingRequest
@@ -27,6 +32,7 @@ from lentur.schedule.service import (
     require_not_started,
     require_scheduled,
 )
+from lentur.tokens import generate_id
 from lentur.waitlist.offers import accept_offer, update_offers
 
 REQUEST_BY_KEY = select(Booking.id, Booking.request_hash).where(
@@ -65,13 +71,14 @@ async def create_client_booking(
     booking.request_hash = request_hash
     try:
         await apply_order(session, booking, request, device, LedgerReason.BOOKING)
+        announce_booking(session, booking)
+        await session.flush()
     except IntegrityError as error:
         # A concurrent request used the key for another class.
         if IDEMPOTENCY_CONSTRAINT_NAME in str(error.orig):
             raise IdempotencyKeyReusedError from error
         raise
 
-    announce_booking(session, booking)
     if request.offer_id is not None:
         # A party smaller than the offer leaves spots for the next entry.
         await update_offers(session, class_session)
@@ -86,13 +93,19 @@ async def create_desk_booking(session: AsyncSession, request: DeskBookingRequest
     booking = build_booking(class_session, request)
     await apply_order(session, booking, request, None, LedgerReason.BOOKING)
     announce_booking(session, booking)
+    await session.flush()
     return booking
 
 
 def build_booking(
     class_session: ClassSession, request: BookingRequest | DeskBookingRequest
 ) -> Booking:
+    """Set what the notifications read, so that one flush writes them with the booking."""
     return Booking(
+        id=generate_id(),
+        code=generate_ticket_code(),
+        status=BookingStatus.CONFIRMED,
+        paid_amount=0,
         class_session=class_session,
         class_price=class_session.price,
         name=request.name,

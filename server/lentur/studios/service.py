@@ -1,10 +1,16 @@
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lentur.errors import NotFoundError
 from lentur.studios.models import Service, Studio
+
+ACTIVE_SERVICES = (
+    select(Service)
+    .where(Service.studio_id == bindparam("studio_id"), Service.active)
+    .order_by(Service.name)
+)
 
 
 class StudioNotFoundError(NotFoundError):
@@ -23,5 +29,4 @@ async def get_studio(session: AsyncSession, studio_id: str) -> Studio:
 
 
 async def list_active_services(session: AsyncSession, studio_id: str) -> Sequence[Service]:
-    statement = select(Service).where(Service.studio_id == studio_id, Service.active)
-    return (await session.scalars(statement.order_by(Service.name))).all()
+    return (await session.scalars(ACTIVE_SERVICES, {"studio_id": studio_id})).all()
