@@ -45,7 +45,6 @@ async def change_booking(
         notify_trainer(session, "trainer_booking_cancelled", booking, source_class)
         publish_class_change(session, source_class)
         booking.class_session = target_class
-        booking.session_id = target_class.id
         booking.class_price = target_class.price
         booking.services = []
     await apply_order(session, booking, order, device, LedgerReason.BOOKING_CHANGE)

@@ -15,8 +15,6 @@ from lentur.bookings.announcements import (
 from lentur.bookings.models import (
     IDEMPOTENCY_CONSTRAINT_NAME,
     Booking,
-    BookingStatus,
-    generate_ticket_code,
 )
 from lentur.bookings.orders import apply_order
 from lentur.bookings.queries import get_booking
@@ -25,6 +23,7 @@ from lentur.cards.models import LedgerReason
 from lentur.devices.models import Device
 from lentur.errors import IdempotencyKeyReusedError
 from lentur.idempotency import hash_request
+from lentur.notifications.outbox import batch_notifications
 from lentur.schedule.models import ClassSession
 from lentur.schedule.service import (
     lock_class,
@@ -32,7 +31,6 @@ from lentur.schedule.service import (
     require_not_started,
     require_scheduled,
 )
-from lentur.tokens import generate_id
 from lentur.waitlist.offers import accept_offer, update_offers
 
 REQUEST_BY_KEY = select(Booking.id, Booking.request_hash).where(
@@ -54,7 +52,8 @@ async def create_client_booking(
     # The lock also serializes concurrent replays, which name the same class.
     class_session = await lock_class(session, request.session_id)
     parameters = {"device_id": device.id, "idempotency_key": idempotency_key}
-    earlier_request = (await session.execute(REQUEST_BY_KEY, parameters)).one_or_none()
+    connection = await session.connection()
+    earlier_request = (await connection.execute(REQUEST_BY_KEY, parameters)).one_or_none()
     if earlier_request is not None:
         if earlier_request.request_hash != request_hash:
             raise IdempotencyKeyReusedError
@@ -71,14 +70,13 @@ async def create_client_booking(
     booking.request_hash = request_hash
     try:
         await apply_order(session, booking, request, device, LedgerReason.BOOKING)
-        announce_booking(session, booking)
-        await session.flush()
     except IntegrityError as error:
         # A concurrent request used the key for another class.
         if IDEMPOTENCY_CONSTRAINT_NAME in str(error.orig):
             raise IdempotencyKeyReusedError from error
         raise
 
+    await announce_booking(session, booking)
     if request.offer_id is not None:
         # A party smaller than the offer leaves spots for the next entry.
         await update_offers(session, class_session)
@@ -92,20 +90,14 @@ async def create_desk_booking(session: AsyncSession, request: DeskBookingRequest
     require_not_ended(class_session)
     booking = build_booking(class_session, request)
     await apply_order(session, booking, request, None, LedgerReason.BOOKING)
-    announce_booking(session, booking)
-    await session.flush()
+    await announce_booking(session, booking)
     return booking
 
 
 def build_booking(
     class_session: ClassSession, request: BookingRequest | DeskBookingRequest
 ) -> Booking:
-    """Set what the notifications read, so that one flush writes them with the booking."""
     return Booking(
-        id=generate_id(),
-        code=generate_ticket_code(),
-        status=BookingStatus.CONFIRMED,
-        paid_amount=0,
         class_session=class_session,
         class_price=class_session.price,
         name=request.name,
@@ -115,8 +107,9 @@ def build_booking(
     )
 
 
-def announce_booking(session: AsyncSession, booking: Booking) -> None:
+async def announce_booking(session: AsyncSession, booking: Booking) -> None:
     publish_booking_change(session, booking)
-    notify_client(session, "booking_confirmed", booking)
-    notify_trainer(session, "trainer_new_booking", booking, booking.class_session)
-    schedule_reminder(session, booking)
+    async with batch_notifications(session):
+        notify_client(session, "booking_confirmed", booking)
+        notify_trainer(session, "trainer_new_booking", booking, booking.class_session)
+        schedule_reminder(session, booking)

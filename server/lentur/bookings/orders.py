@@ -24,7 +24,7 @@ async def apply_order(
     device: Device | None,
     ledger_reason: LedgerReason,
 ) -> None:
-    """Take the spots and credits of `order` in the locked `booking.class_session`.
+    """Take the spots and credits of `order` in the locked `booking.class_session`, and save.
 
     The spots that `booking` held must already be released. The desk passes no `device`, and
     may use any card.
@@ -63,11 +63,10 @@ async def apply_order(
     booking.credits_used = price.credits_used
     booking.total = price.total
     session.add(booking)
+    await session.flush()
 
     if order.member_card_id is not None:
         credit_changes[order.member_card_id] -= price.credits_used
-        # The ledger entry refers to the booking's row.
-        await session.flush()
     for card_id, credit_change in credit_changes.items():
         record_credit_change(session, cards[card_id], booking, credit_change, ledger_reason)
 
