@@ -147,6 +147,6 @@ describeInEachLanguage(() => {
       await phone.page.mouse.wheel(0, -3000)
       await expect(getText(phone, t('inbox:chat.earlierFailed'))).toBeInViewport({ timeout: 200 })
     }).toPass()
-    await phone.capture('chat-earlier-failed')
+    await phone.capture('chat-earlier-failed', getText(phone, t('inbox:chat.earlierFailed')))
   })
 })

@@ -1,4 +1,4 @@
-/** As long as the server accepts: 60 characters. */
+/** As long as a person's name can be: 60 characters. */
 export const LONG_NAME = 'Anak Agung Ayu Mirah Kusumawardhani Pemecutan Wirakusuma Ari'
 export const LONG_GUEST_NAME = 'Putu Gede Bagus Satria Wibawa Pemecutan'
 export const LONG_CLASS_TITLE = 'Peregangan Pemulihan untuk Punggung Bawah, Pinggul, dan Bahu'

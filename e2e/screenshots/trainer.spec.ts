@@ -17,7 +17,7 @@ async function createWeek(server: AcceptanceServer) {
   const mat = await server.createService({ studioId: studio.id })
   const addClass = (title: string, time: string, values = {}) =>
     server.createClass({ ...owner, startsAt: `2027-01-${time}:00+08:00`, title, ...values })
-  const book = (name: string, values: Partial<BookingRequest> = {}) =>
+  const createBooking = (name: string, values: Partial<BookingRequest> = {}) =>
     server.createBooking({ name, sessionId: session.id, ...values })
 
   const ended = await addClass('Sunrise Flow', '11T23:00')
@@ -25,19 +25,19 @@ async function createWeek(server: AcceptanceServer) {
   await addClass('Surfer Shoulders', '12T08:00', { status: 'cancelled' })
   await addClass('One-to-One Assisted', '14T11:00', { capacity: 1, type: 'private' })
   const bookings = {
-    ana: await book('Ana Putri', {
+    ana: await createBooking('Ana Putri', {
       guestNames: ['Sari', 'Wulan'],
       partySize: 3,
       services: [{ qty: 3, serviceId: mat.id }],
     }),
-    budi: await book('Budi'),
-    cancelled: await book('Tom Walker'),
-    chloe: await book('Chloé Martin', { partySize: 2 }),
-    early: await book(LONG_NAME, { partySize: 4, sessionId: later.id }),
-    late: await book('Kadek Ayu', { sessionId: ended.id }),
+    budi: await createBooking('Budi'),
+    cancelled: await createBooking('Tom Walker'),
+    chloe: await createBooking('Chloé Martin', { partySize: 2 }),
+    early: await createBooking(LONG_NAME, { partySize: 4, sessionId: later.id }),
+    late: await createBooking('Kadek Ayu', { sessionId: ended.id }),
   }
   await server.cancelBooking(bookings.cancelled.id)
-  await server.updateClass(session.id, { capacity: 6 })
+  await server.updateClass(session.id, { capacity: 6, startsAt: '2027-01-11T09:00:00+08:00' })
   await server.updateClass(ended.id, { startsAt: '2027-01-11T06:30:00+08:00' })
   return { bookings, session, trainer }
 }

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   back: { marginHorizontal: -10 },
   content: { paddingBottom: spacing.lg },
   header: { backgroundColor: colors.primary, paddingHorizontal: spacing.gutter },
-  title: { flex: 1, marginLeft: spacing.md },
+  title: { flex: 1, marginLeft: spacing.md, paddingVertical: spacing.xs },
   titleRow: { alignItems: 'center', flexDirection: 'row', minHeight: sizes.titleRow },
 })

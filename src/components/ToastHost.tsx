@@ -6,11 +6,23 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
-import { colors, radius, sizes, spacing, type Tone, tones } from '../global/theme'
+import {
+  colors,
+  HEADING_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  type Tone,
+  tones,
+} from '../global/theme'
 import type { ToastType } from '../global/toast'
+import useIsMotionReduced from '../hooks/useIsMotionReduced'
 import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
+
+const NO_ANIMATION = { duration: 0, type: 'timing' } as const
+const SLIDE_ANIMATION = { duration: 200, type: 'timing' } as const
 
 function renderToast(
   { isVisible, onPress, text1 }: ToastConfigParams<unknown>,
@@ -24,7 +36,7 @@ function renderToast(
   return (
     <Touchable onPress={onPress} style={[styles.toast, { backgroundColor: colors[background] }]}>
       <Icon color={foreground} icon={icon} size={20} />
-      <Text style={styles.message} variant="smallMedium">
+      <Text maxFontSizeMultiplier={HEADING_FONT_SCALE} style={styles.message} variant="smallMedium">
         {text1}
       </Text>
     </Touchable>
@@ -39,8 +51,15 @@ const config: Record<ToastType, ToastConfig[string]> = {
 
 export default function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets()
-  // Below the title row, so that the back button stays in reach.
-  return <Toast config={config} topOffset={insets.top + sizes.titleRow} />
+  const isMotionReduced = useIsMotionReduced()
+  return (
+    <Toast
+      animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
+      config={config}
+      // Below the title row, so that the back button stays in reach.
+      topOffset={insets.top + sizes.titleRow}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
   },
   footerLabel: { flex: 1 },
   motif: { right: -75, top: -70 },

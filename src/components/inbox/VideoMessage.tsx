@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Image, StyleSheet, View } from 'react-native'
 import type { MessageResponse } from '../../api/generated'
 import { formatDuration } from '../../global/chat'
-import { colors, radius, spacing } from '../../global/theme'
+import { colors, COMPACT_FONT_SCALE, radius, spacing } from '../../global/theme'
 import usePlayback, { PlaybackContext } from '../../hooks/inbox/usePlayback'
 import ArcMotif from '../ArcMotif'
 import Tag from '../Tag'
@@ -28,7 +28,7 @@ export default function VideoMessage({ message, time }: Props): ReactElement {
   const naturalRatio = (message.width ?? 16) / (message.height ?? 9)
   const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, naturalRatio))
 
-  // The player is part of the row, so the video ends when the list unmounts it.
+  // The player is part of the row, so the video ends when the list recycles it.
   useEffect(
     () => () => sendEvent({ messageId: message.id, type: 'ended' }),
     [message.id, sendEvent],
@@ -43,14 +43,23 @@ export default function VideoMessage({ message, time }: Props): ReactElement {
       {status && <PlaybackPlayer />}
       <View style={styles.captions}>
         <Tag label={formatDuration(status && status !== 'failed' ? positionSec : durationSec)} />
-        <Text color="onPrimary" style={styles.time} variant="micro">
+        <Text
+          color="onPrimary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.time}
+          variant="micro">
           {time}
         </Text>
       </View>
       <Touchable aria-label={t(`video.${action}`)} onPress={toggle} style={styles.control}>
         {status !== 'playing' && <PlaybackIcon inverse status={status} />}
         {status === 'failed' && (
-          <Text align="center" color="onPrimary" style={styles.failure} variant="captionMedium">
+          <Text
+            align="center"
+            color="onPrimary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.failure}
+            variant="captionMedium">
             {t('media.failed')}
           </Text>
         )}

@@ -29,8 +29,15 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
 
   return (
     <View style={styles.facts}>
-      {facts.map(([label, value]) => (
-        <View accessible key={label} style={isLargeText ? styles.wideFact : styles.fact}>
+      {facts.map(([label, value], index) => (
+        <View
+          accessible
+          key={label}
+          style={[
+            styles.fact,
+            index % 2 === 0 && styles.firstColumn,
+            isLargeText && styles.wideFact,
+          ]}>
           <Text color="textSecondary" variant="label">
             {label}
           </Text>
@@ -44,5 +51,7 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
 const styles = StyleSheet.create({
   fact: { flexBasis: '40%', flexGrow: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  wideFact: { width: '100%' },
+  // The date is the longest value.
+  firstColumn: { flexBasis: '52%' },
+  wideFact: { flexBasis: '100%' },
 })

@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RESULT_STYLES } from '../../global/scanResults'
 import { colors, COMPACT_FONT_SCALE, radius, spacing } from '../../global/theme'
 import type { Verdict } from '../../hooks/trainer/useCheckIn'
+import useIsLargeText from '../../hooks/useIsLargeText'
+import useIsShort from '../../hooks/useIsShort'
 import Icon from '../Icon'
 import Text from '../Text'
 
-const ICON_SIZE = 56
 const IDLE_STYLE = { background: 'primary', foreground: 'onPrimary', icon: ScanQrCode } as const
 
 type Props = { isWaiting: boolean; verdict: Verdict | undefined }
@@ -18,6 +19,9 @@ type Props = { isWaiting: boolean; verdict: Verdict | undefined }
 export default function VerdictPanel({ isWaiting, verdict }: Props): ReactElement {
   const { t } = useTranslation('trainer')
   const { bottom } = useSafeAreaInsets()
+  const isLargeText = useIsLargeText()
+  const isShort = useIsShort()
+  const iconSize = isShort ? 40 : 56
   const { background, foreground, icon } = verdict ? RESULT_STYLES[verdict.result] : IDLE_STYLE
   const textProps = {
     align: 'center',
@@ -36,17 +40,21 @@ export default function VerdictPanel({ isWaiting, verdict }: Props): ReactElemen
           aria-hidden
           color={colors[foreground]}
           size="large"
-          style={styles.spinner}
+          style={{ height: iconSize }}
         />
       ) : (
-        <Icon color={foreground} icon={icon} size={ICON_SIZE} />
+        <Icon color={foreground} icon={icon} size={iconSize} />
       )}
       {verdict && (
-        <Text {...textProps} numberOfLines={3} style={styles.title} variant="heading">
+        <Text
+          {...textProps}
+          numberOfLines={3}
+          style={!isLargeText && styles.title}
+          variant="heading">
           {verdict.title}
         </Text>
       )}
-      <Text {...textProps}>
+      <Text {...textProps} variant={isShort ? 'small' : 'body'}>
         {verdict?.detail ?? t(isWaiting ? 'scanner.checking' : 'scanner.prompt')}
       </Text>
     </View>
@@ -64,6 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gutter,
   },
-  spinner: { height: ICON_SIZE },
+  // Legible at arm's length.
   title: { fontSize: 24, lineHeight: 30 },
 })
