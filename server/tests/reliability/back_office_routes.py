@@ -97,3 +97,4 @@ BACK_OFFICE_ROUTES = [
     Route("GET,POST /admin/accounts/{kind}/{account_id}/disable", OWNER, TRAINER),
     Route("POST /admin/accounts/{kind}/{account_id}/enable", OWNER, TRAINER),
 ]
+PAGE_ROUTES = [route for route in BACK_OFFICE_ROUTES if "GET" in route.methods]

@@ -11,11 +11,10 @@ from pydantic import TypeAdapter
 
 from lentur.back_office.app import SESSION_COOKIE_NAME
 from tests.back_office.browser import get_field_error
-from tests.reliability.back_office_routes import BACK_OFFICE_ROUTES
+from tests.reliability.back_office_routes import BACK_OFFICE_ROUTES, PAGE_ROUTES
 from tests.reliability.html_forms import parse_forms
 from tests.reliability.routes import list_app_routes
 
-PAGE_ROUTES = [route for route in BACK_OFFICE_ROUTES if "GET" in route.methods]
 UNSTORABLE_TEXTS = ["a\0b", "a\ud800b"]
 HUGE_NUMBERS = ["9" * 30, "-" + "9" * 5000]
 EXTREME_DATES = ["0001-01-01", "9999-12-31"]
