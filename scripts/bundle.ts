@@ -16,7 +16,7 @@ const HERMES_COMPILER = path.join(
   'hermesc',
 )
 
-function run(command: string, commandArguments: string[]) {
+function runCommand(command: string, commandArguments: string[]) {
   execFileSync(command, commandArguments, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, LENTUR_API_URL: API_URL },
@@ -29,17 +29,19 @@ function buildBundle(platform: string) {
   const sourceMapPath = `${scriptPath}.map`
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`)
 
-  run('react-native', [
+  runCommand('react-native', [
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // As in Gradle and Xcode. Metro's cache does not notice a change of babel.config.js.
+    '--reset-cache',
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ])
-  run(HERMES_COMPILER, [
+  runCommand(HERMES_COMPILER, [
     '-emit-binary',
     '-O',
     '-w',
