@@ -27,7 +27,7 @@ export function mergeLatestPage(
   return { ...history, items: [...latestPage.items, ...history.items.slice(overlapEndIndex + 1)] }
 }
 
-/** Returns the rows of an inverted list: latest first, with a heading after each day's messages. */
+/** Returns the rows oldest first, with a heading before each day. `messages` are latest first. */
 export function buildChatRows(
   messages: MessageResponse[],
   outgoingMessages: OutgoingMessage[],
@@ -46,12 +46,12 @@ export function buildChatRows(
     time: message.sentAt,
     type: 'message',
   }))
-  const rows = [...outgoingRows.reverse(), ...messageRows]
+  const rows = [...messageRows.reverse(), ...outgoingRows]
   const dates = rows.map(({ time }) => getCalendarDate(time, timezone))
   return rows.flatMap((row, index): ChatRow[] =>
-    dates[index] === dates[index + 1]
+    dates[index] === dates[index - 1]
       ? [row]
-      : [row, { key: `day-${row.key}`, time: row.time, type: 'day' }],
+      : [{ key: `day-${row.key}`, time: row.time, type: 'day' }, row],
   )
 }
 

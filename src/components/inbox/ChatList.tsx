@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useRef } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import type { ChatRow } from '../../global/chat'
 import { colors, spacing } from '../../global/theme'
 import type { EarlierStatus } from '../../hooks/inbox/useChatHistory'
@@ -9,9 +10,12 @@ import Banner from '../Banner'
 import ChatListRow from './ChatListRow'
 import PlaybackProvider from './PlaybackProvider'
 
-/** Within this distance of the latest message, the list follows new ones. */
-const FOLLOW_THRESHOLD = 120
-const KEEP_POSITION = { autoscrollToTopThreshold: FOLLOW_THRESHOLD, minIndexForVisible: 0 }
+const CHAT_POSITION = {
+  animateAutoScrollToBottom: false,
+  // Within this fraction of a screen from the end, the list follows new messages and the keyboard.
+  autoscrollToBottomThreshold: 0.2,
+  startRenderingFromBottom: true,
+}
 
 type Props = {
   earlierStatus: EarlierStatus
@@ -20,26 +24,25 @@ type Props = {
   timezone: string
 }
 
-/**
- * Inverted, so that the latest message stays in view when the keyboard opens. It is a FlatList
- * because FlashList 2.3 mismeasures an inverted list in a browser, where the acceptance tests run.
- */
 export default function ChatList(props: Props): ReactElement {
   const { earlierStatus, onLoadEarlier, rows, timezone } = props
   const { t } = useTranslation(['inbox', 'common'])
   const now = useNow()
-  const listRef = useRef<FlatList<ChatRow>>(null)
-  const latestKey = rows[0]?.key
-  const isLatestOutgoing = rows[0]?.type === 'outgoing'
+  const listRef = useRef<FlashListRef<ChatRow>>(null)
+  const latestRow = rows.at(-1)
+  const outgoingKey = latestRow?.type === 'outgoing' ? latestRow.key : undefined
+  // An earlier page can replace the first heading, and FlashList anchors its position to a row.
+  const hasEarlier = earlierStatus !== 'complete'
+  const shownRows = useMemo(() => (hasEarlier ? rows.slice(1) : rows), [hasEarlier, rows])
 
   useEffect(() => {
-    if (isLatestOutgoing) {
-      listRef.current?.scrollToOffset({ animated: false, offset: 0 })
+    if (outgoingKey !== undefined) {
+      listRef.current?.scrollToEnd({ animated: false })
     }
-  }, [isLatestOutgoing, latestKey])
+  }, [outgoingKey])
 
   const earlierState = (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.earlierState]}>
       {earlierStatus === 'loading' && (
         <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
       )}
@@ -55,17 +58,16 @@ export default function ChatList(props: Props): ReactElement {
 
   return (
     <PlaybackProvider>
-      <FlatList
+      <FlashList
         contentContainerStyle={styles.content}
-        data={rows}
-        initialNumToRender={12}
-        inverted
+        data={shownRows}
+        getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         keyExtractor={(row) => row.key}
-        ListFooterComponent={earlierState}
-        maintainVisibleContentPosition={KEEP_POSITION}
-        onEndReached={earlierStatus === 'failed' ? undefined : onLoadEarlier}
+        ListHeaderComponent={earlierState}
+        maintainVisibleContentPosition={CHAT_POSITION}
+        onStartReached={onLoadEarlier}
         ref={listRef}
         renderItem={({ item }) => (
           <View style={styles.row}>
@@ -73,7 +75,7 @@ export default function ChatList(props: Props): ReactElement {
           </View>
         )}
         tabIndex={0}
-        windowSize={3}
+        testID="chat-list"
       />
     </PlaybackProvider>
   )
@@ -81,5 +83,6 @@ export default function ChatList(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.sm },
+  earlierState: { justifyContent: 'center', minHeight: 44 },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs + 2 },
 })

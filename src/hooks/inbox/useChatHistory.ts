@@ -12,9 +12,10 @@ import { selectLatestPage } from '../../redux/inbox'
 
 const TRANSCRIPT_POLLING_INTERVAL_MS = 5000
 
-export type EarlierStatus = 'failed' | 'idle' | 'loading'
+/** `complete`: the history has no earlier page. */
+export type EarlierStatus = 'complete' | 'failed' | 'idle' | 'loading'
 
-export type ChatHistory = {
+type ChatHistory = {
   earlierStatus: EarlierStatus
   /** The error of the last request for the latest page. */
   error: unknown
@@ -63,5 +64,10 @@ export default function useChatHistory(threadId: string | undefined): ChatHistor
     }
   }
 
-  return { earlierStatus, error, loadEarlier, messages: state.history?.items }
+  return {
+    earlierStatus: state.history?.nextCursor ? earlierStatus : 'complete',
+    error,
+    loadEarlier,
+    messages: state.history?.items,
+  }
 }
