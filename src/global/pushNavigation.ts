@@ -21,10 +21,12 @@ function openClientScreen(data: PushData): void {
   }
 }
 
-function openTrainerScreen({ sessionId }: PushData): void {
+function openTrainerScreen({ sessionId, type }: PushData): void {
+  // A timetable change can concern several classes, or one that is not on the roster.
+  const isTimetableChange = type.startsWith('trainer_classes_')
   navigationRef.navigate(
     'Trainer',
-    sessionId
+    sessionId && !isTimetableChange
       ? { initial: false, params: { sessionId }, pop: true, screen: 'ClassRoster' }
       : { pop: true, screen: 'RosterHome' },
   )

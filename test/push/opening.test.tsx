@@ -3,6 +3,7 @@ import { navigationRef } from '../../src/global/navigation'
 import { buildBooking, buildSession, CANGGU } from '../support/builders'
 import { navigateTo, pressControl, renderApp, waitForIdle } from '../support/render'
 import { serveBookings, serveSessions } from '../support/server'
+import { renderTrainerApp } from '../trainer/support'
 import { createServices, signInAsTrainer } from './support'
 
 const bookingId = buildBooking().id
@@ -26,18 +27,50 @@ beforeEach(() => {
   serveSessions([buildSession()])
 })
 
+const TICKET = { name: 'Ticket', params: { bookingId } }
+const TICKETS = { name: 'Tickets', params: { view: 'upcoming' } }
+const MY_CARDS = { name: 'Cards', params: { view: 'mine' } }
+const CHAT = { name: 'Chat', params: { studioId: CANGGU.id } }
+
 test.each([
-  ['Ticket', REMINDER.data, { bookingId }],
-  ['Chat', { studioId: CANGGU.id, threadId: '1', type: 'reply' }, { studioId: CANGGU.id }],
-  ['Tickets', { sessionId, type: 'waitlist_offer', waitlistEntryId: '1' }, { view: 'upcoming' }],
-  ['Cards', { memberCardId: '1', type: 'card_expiring' }, { view: 'mine' }],
-])('a tap opens %s from another screen', async (name, data, params) => {
+  ['booking_cancelled', { bookingId, sessionId }, TICKET],
+  ['booking_changed', { bookingId, sessionId }, TICKET],
+  ['booking_confirmed', { bookingId, sessionId }, TICKET],
+  ['card_activated', { memberCardId: '1' }, MY_CARDS],
+  ['card_expiring', { memberCardId: '1' }, MY_CARDS],
+  ['card_payment_declined', { memberCardId: '1' }, MY_CARDS],
+  ['class_cancelled', { bookingId, sessionId }, TICKET],
+  ['class_changed', { bookingId, sessionId }, TICKET],
+  ['class_moved', { bookingId, sessionId }, TICKET],
+  ['class_reminder', { bookingId, sessionId }, TICKET],
+  ['studio_message', { studioId: CANGGU.id, threadId: '1' }, CHAT],
+  ['waitlist_class_cancelled', { sessionId, waitlistEntryId: '1' }, TICKETS],
+  ['waitlist_offer', { sessionId, waitlistEntryId: '1' }, TICKETS],
+])('a tap on %s opens its subject from another screen', async (type, ids, expectedRoute) => {
   const { services } = await renderApp()
   await navigateTo('ClassDetail', { sessionId })
 
-  await tapPush(services, buildPush(data))
+  await tapPush(services, buildPush({ ...ids, type }))
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params })
+  expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute)
+})
+
+test('a sheet does not cover the screen that a tap opens', async () => {
+  const { services } = await renderApp()
+  await pressControl('Language')
+
+  await tapPush(services, REMINDER)
+
+  expect(screen.queryByText('Bahasa Indonesia', { includeHiddenElements: true })).toBeNull()
+})
+
+test('a tap on a trainer’s timetable change opens Roster home', async () => {
+  const services = await renderTrainerApp()
+  await pressControl(/Deep Stretch/)
+
+  await tapPush(services, buildPush({ sessionId, type: 'trainer_classes_unassigned' }))
+
+  expect(navigationRef.getCurrentRoute().name).toBe('RosterHome')
 })
 
 test('a tap on another booking’s push keeps the open ticket behind it', async () => {
