@@ -36,6 +36,7 @@ export function formatStudioName(studio: StudioResponse): string {
   return `Lentur ${studio.name}`
 }
 
+/** Keeps the Balinese prefixes "I" and "Ni" with the word that follows them. */
 export function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name
+  return /^(?:(?:I|Ni) )?\S+/.exec(name)?.[0] ?? name
 }
