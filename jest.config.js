@@ -20,7 +20,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  testTimeout: 60_000,
+  // With an empty Babel cache, a file's first test also compiles the modules that load lazily.
+  testTimeout: 180_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
 }

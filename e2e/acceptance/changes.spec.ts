@@ -9,6 +9,7 @@ import {
   launchAndRegister,
   openTab,
 } from '../support/booking'
+import { getActiveCards, openCardsView } from '../support/cards'
 
 test('waitlist: a client joins a full class, is offered the freed spots and gets a ticket', async ({
   phone,
@@ -40,6 +41,9 @@ test('a booking paid with a member card moves to another class and keeps its QR 
   await launchAndRegister(phone)
   const card = await server.createMemberCard({ credits: 2 })
   await phone.restart()
+  await openCardsView(phone, 'mine')
+  await expect(getActiveCards(phone)).toBeVisible()
+  await openTab(phone, 'Schedule')
   await bookClass(phone, 'Deep Stretch', 2)
   const code = await phone.readQrCode()
 
