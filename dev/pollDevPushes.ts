@@ -15,7 +15,7 @@ export function pollDevPushes({ apiUrl, token, afterId, onPush }: Options): Unsu
   let lastId = afterId
   let isStopped = false
 
-  async function poll() {
+  async function pollPushes() {
     // A failed request is repeated by the next poll.
     const pushes = await fetchPushes(apiUrl, token, lastId).catch(() => [])
     if (isStopped) {
@@ -25,10 +25,10 @@ export function pollDevPushes({ apiUrl, token, afterId, onPush }: Options): Unsu
       lastId = id
       onPush(message, id)
     }
-    setTimeout(() => void poll(), POLL_INTERVAL_MS)
+    setTimeout(() => void pollPushes(), POLL_INTERVAL_MS)
   }
 
-  void poll()
+  void pollPushes()
   return () => {
     isStopped = true
   }

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from 'react'
+import { useEffect } from 'react'
 import { View } from 'react-native'
 
 import type { MediaPlayerProps, MediaService } from '../../src/services'
@@ -6,21 +6,16 @@ import type { MediaPlayerProps, MediaService } from '../../src/services'
 export class FakeMedia implements MediaService {
   /** The props of each mounted player, by URI. Call their callbacks to simulate playback. */
   readonly players = new Map<string, MediaPlayerProps>()
-  readonly seeks: { uri: string; positionSec: number }[] = []
 
-  Player = createPlayer(this.players, this.seeks)
+  Player = createPlayer(this.players)
 
   getPlayingUris() {
     return [...this.players.values()].filter(({ paused }) => !paused).map(({ uri }) => uri)
   }
 }
 
-function createPlayer(players: FakeMedia['players'], seeks: FakeMedia['seeks']) {
-  return function FakePlayer({ ref, ...props }: MediaPlayerProps) {
-    useImperativeHandle(ref, () => ({
-      seek: (positionSec) => seeks.push({ uri: props.uri, positionSec }),
-    }))
-
+function createPlayer(players: FakeMedia['players']) {
+  return function FakePlayer(props: MediaPlayerProps) {
     useEffect(() => {
       players.set(props.uri, props)
       return () => {

@@ -88,8 +88,12 @@ test('trainer: offline scans sync after a restart and after the class', async ({
   server,
 }) => {
   const { session, trainer } = await createOpenClass(server)
-  const book = (name: string) => server.createBooking({ name, sessionId: session.id })
-  const [ana, budi, citra] = [await book('Ana'), await book('Budi'), await book('Citra')]
+  const createBooking = (name: string) => server.createBooking({ name, sessionId: session.id })
+  const [ana, budi, citra] = [
+    await createBooking('Ana'),
+    await createBooking('Budi'),
+    await createBooking('Citra'),
+  ]
   await server.updateClass(session.id, { startsAt: '2027-01-11T06:00:00+08:00' })
   await phone.launch()
   await signInAsTrainer(phone, trainer)

@@ -40,14 +40,15 @@ export async function createThread(
     '/threads',
     values,
   )
-  const add = (name: string, body: object) => server.send('POST', `/threads/${id}/${name}`, body)
+  const addRecord = (name: string, body: object) =>
+    server.send('POST', `/threads/${id}/${name}`, body)
   return {
     id,
-    addHistory: (messageCount: number) => add('history', { messageCount }),
-    addText: (from: Sender, text: string) => add('texts', { from, text }),
+    addHistory: (messageCount: number) => addRecord('history', { messageCount }),
+    addText: (from: Sender, text: string) => addRecord('texts', { from, text }),
     /** The worker converts the video, so it arrives some time later. */
-    addVideo: (durationSec: number, rotation = 0) => add('videos', { durationSec, rotation }),
-    addVoice: (voice: VoiceValues) => add('voice-messages', voice),
+    addVideo: (durationSec: number, rotation = 0) => addRecord('videos', { durationSec, rotation }),
+    addVoice: (voice: VoiceValues) => addRecord('voice-messages', voice),
     requestDeletion: () => server.send('POST', `/devices/${deviceId}/deletion-request`),
   }
 }

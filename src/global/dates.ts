@@ -23,7 +23,7 @@ const DATE_FORMATS = {
   long: 'dddd, D MMMM',
 } as const
 
-export type DateStyle = keyof typeof DATE_FORMATS
+type DateStyle = keyof typeof DATE_FORMATS
 
 export function getCalendarDate(instant: Instant, timezone: string): CalendarDate {
   return moment.tz(instant, timezone).format(CALENDAR_DATE_FORMAT)
@@ -52,10 +52,8 @@ export function getZoneName(timezone: string): string {
   return moment.tz(timezone).zoneAbbr()
 }
 
-/** Formats the time of day in `timezone`, or in the phone's timezone when it is omitted. */
-export function formatTime(instant: Instant, timezone?: string): string {
-  const time = timezone ? moment.tz(instant, timezone) : moment(instant)
-  return time.format(i18n.t('dates.timeFormat'))
+export function formatTime(instant: Instant, timezone: string): string {
+  return moment.tz(instant, timezone).format(i18n.t('dates.timeFormat'))
 }
 
 /** Formats the start and end of a class, as "09:00 – 10:00". */

@@ -1,9 +1,9 @@
 import type { ClassSessionResponse, MemberCardResponse } from '../api/generated'
 import { getTimestamp } from './dates'
 
-export type PricedService = { qty: number; serviceId: string; unitPrice: number }
+type PricedService = { qty: number; serviceId: string; unitPrice: number }
 
-export type PricedOrder = {
+type PricedOrder = {
   classPrice: number
   classType: ClassSessionResponse['type']
   partySize: number

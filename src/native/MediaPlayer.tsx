@@ -1,20 +1,14 @@
-import { useImperativeHandle, useMemo, useRef } from 'react'
-import Video, { type VideoRef, ViewType } from 'react-native-video'
+import { useMemo } from 'react'
+import Video, { ViewType } from 'react-native-video'
 
 import type { MediaPlayerProps } from '../services'
 
-export default function MediaPlayer({ ref, ...props }: MediaPlayerProps) {
+export default function MediaPlayer(props: MediaPlayerProps) {
   const { uri, kind, paused, style, onLoad, onProgress, onEnd, onError } = props
-  const videoRef = useRef<VideoRef>(null)
   const source = useMemo(() => ({ uri }), [uri])
-
-  useImperativeHandle(ref, () => ({
-    seek: (positionSec) => videoRef.current?.seek(positionSec),
-  }))
 
   return (
     <Video
-      ref={videoRef}
       source={source}
       paused={paused}
       style={kind === 'video' ? style : undefined}

@@ -6,7 +6,6 @@ const FEEDBACK_TYPES = {
   success: 'notificationSuccess',
   warning: 'notificationWarning',
   error: 'notificationError',
-  selection: 'selection',
 } as const
 
 export const haptics: HapticsService = {

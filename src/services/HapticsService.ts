@@ -1,4 +1,4 @@
-export type HapticFeedback = 'success' | 'warning' | 'error' | 'selection'
+export type HapticFeedback = 'success' | 'warning' | 'error'
 
 export type HapticsService = {
   trigger(feedback: HapticFeedback): void

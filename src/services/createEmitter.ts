@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './types'
 
-export type Emitter<Event> = {
+type Emitter<Event> = {
   subscribe: (listener: (event: Event) => void) => Unsubscribe
   emit: (event: Event) => void
 }

@@ -13,7 +13,7 @@ import {
   setAppState,
   setOnline,
 } from '../support/render'
-import { serveSessions, server } from '../support/server'
+import { serveSessions, server, withholdReply } from '../support/server'
 
 const TOMORROW_CLASS = buildSession({
   id: 'splits',
@@ -187,4 +187,12 @@ test('only the 60 days fetched last are stored', async () => {
 
   const storedDates = dates.filter((date) => selectDay(store.getState(), KEMANG.id, date))
   expect(storedDates).toEqual(dates.slice(1))
+})
+
+test('the splash screen is hidden without waiting for the server', async () => {
+  server.onGet('/studios').reply(withholdReply)
+
+  const { services } = await renderApp()
+
+  expect(services.splash.isVisible).toBe(false)
 })

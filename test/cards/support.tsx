@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import type { CardProductResponse } from '../../src/api/generated'
-import useCardSync from '../../src/hooks/useCardSync'
+import useCardSync from '../../src/hooks/cards/useCardSync'
 import { contactUsed } from '../../src/redux/contact'
 import Cards from '../../src/screens/cards/Cards'
 import { buildMemberCard, CONTACT, MAT } from '../support/builders'
@@ -22,7 +22,7 @@ export const PRODUCT: CardProductResponse = {
 export const PURCHASE_PATH = '/cards/purchase'
 export const STATUS_PATH = '/cards/purchase/payment'
 
-export const PENDING_CARD = buildMemberCard({ creditsLeft: 0, expiresAt: null, status: 'pending' })
+const PENDING_CARD = buildMemberCard({ creditsLeft: 0, expiresAt: null, status: 'pending' })
 export const ORDERED_CARD = { ...PENDING_CARD, payBy: '2027-01-26T00:00:00+07:00' }
 
 /** Serves the purchase, and the card list that goes with it. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { fillField, pressControl, restartApp, setOnline } from '../support/render'
-import { buildError, getRequests, server } from '../support/server'
+import { buildError, getRequests, server, withholdReply } from '../support/server'
 import { buildText, emitInboxChange, MESSAGES_PATH, navigateToChat, renderChat } from './support'
 
 async function sendText(text) {
@@ -32,7 +32,7 @@ test('a client who has never written sends a first message', async () => {
 
 test('a text appears before the server answers', async () => {
   await renderChat([buildText('Welcome')])
-  server.onPost(MESSAGES_PATH).reply(() => new Promise(() => {}))
+  server.onPost(MESSAGES_PATH).reply(withholdReply)
 
   await sendText('Hello')
 
@@ -42,7 +42,7 @@ test('a text appears before the server answers', async () => {
 
 test('a second text waits for the first, so that their order holds', async () => {
   await renderChat([buildText('Welcome')])
-  server.onPost(MESSAGES_PATH).reply(() => new Promise(() => {}))
+  server.onPost(MESSAGES_PATH).reply(withholdReply)
 
   await sendText('First')
   await sendText('Second')

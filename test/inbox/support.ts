@@ -42,7 +42,7 @@ export function buildHistory(messageCount) {
   return Array.from({ length: messageCount }, (_, index) => buildText(`Message ${index + 1}`))
 }
 
-/** Plays the server's part of the thread with Canggu. `messages` are oldest first. */
+/** Mocks the endpoints of the thread with Canggu. `messages` are oldest first. */
 export function serveChat(messages: MessageResponse[] = [], unreadCount = 0) {
   const chat = { isOpen: messages.length > 0, messages, storeMessage, unreadCount }
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { POLL_INTERVAL_MS, SILENCE_TIMEOUT_MS } from '../../src/api/live/connection'
+import { POLL_INTERVAL_MS, IDLE_TIMEOUT_MS } from '../../src/api/live/connection'
 import { buildBooking, buildSession, CANGGU, KEMANG } from '../support/builders'
 import { advanceTime } from '../support/clock'
 import { FakeWebSocket } from '../support/FakeWebSocket'
@@ -27,19 +27,19 @@ const TODAY = { day: '2027-01-11', studioId: CANGGU.id, topic: 'schedule' }
 
 const getSocket = () => FakeWebSocket.instances.at(-1)
 
-async function playServer(action) {
+async function emitSocketEvents(action) {
   act(() => action(getSocket()))
   await waitForIdle()
 }
 
 const acceptConnection = () =>
-  playServer((socket) => {
+  emitSocketEvents((socket) => {
     socket.emitOpen()
     socket.emitMessage({ changes: [], type: 'ready' })
   })
 
 const sendChange = (change) =>
-  playServer((socket) =>
+  emitSocketEvents((socket) =>
     socket.emitMessage({ changes: [{ day: null, studioId: null, ...change }], type: 'changes' }),
   )
 
@@ -106,7 +106,7 @@ test('does not poll while connected', async () => {
 })
 
 test('polls while disconnected', async () => {
-  await playServer((socket) => socket.emitClose(1013))
+  await emitSocketEvents((socket) => socket.emitClose(1013))
   takeSpots()
 
   await advanceTime(POLL_INTERVAL_MS)
@@ -115,7 +115,7 @@ test('polls while disconnected', async () => {
 })
 
 test('refetches after a reconnection', async () => {
-  await playServer((socket) => socket.emitClose(1006))
+  await emitSocketEvents((socket) => socket.emitClose(1006))
   await advanceTime(2000)
   takeSpots()
 
@@ -142,7 +142,7 @@ test('waits longer after each failed attempt', async () => {
 test('replaces a connection that has gone silent', async () => {
   const silentSocket = getSocket()
 
-  await advanceTime(SILENCE_TIMEOUT_MS)
+  await advanceTime(IDLE_TIMEOUT_MS)
 
   expect(silentSocket.readyState).toBe(CLOSED)
   expect(getSocket()).not.toBe(silentSocket)
@@ -197,7 +197,7 @@ describe('for a trainer', () => {
   test('refreshes an access token that the server refused', async () => {
     server.onPost('/auth/refresh').reply(200, { accessToken: 'refreshed' })
 
-    await playServer((socket) => socket.emitClose(1008))
+    await emitSocketEvents((socket) => socket.emitClose(1008))
     await advanceTime(2000)
     await acceptConnection()
 

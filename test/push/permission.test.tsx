@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import usePushNotifications from '../../src/hooks/usePushNotifications'
+import usePushNotifications from '../../src/hooks/push/usePushNotifications'
 import { bookingConfirmed, waitlistJoined } from '../../src/redux/events'
 import { buildBooking } from '../support/builders'
 import {

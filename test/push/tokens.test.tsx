@@ -11,7 +11,7 @@ const TOKEN = 'fake-push-token'
 
 const getSentTokens = (path = DEVICE_PATH) => getRequests('put', path).map(({ body }) => body.token)
 
-async function launch(services = createServices('granted')) {
+async function launchApp(services = createServices('granted')) {
   await renderApp({ services })
   await waitForIdle()
   return services
@@ -25,14 +25,14 @@ beforeEach(() => {
 })
 
 test('gives the token to the push service and to the server', async () => {
-  const services = await launch()
+  const services = await launchApp()
 
   expect(services.push.registeredToken).toBe(TOKEN)
   expect(getSentTokens()).toContain(TOKEN)
 })
 
 test('sends no token before the permission is granted', async () => {
-  await launch(createServices('undetermined'))
+  await launchApp(createServices('undetermined'))
 
   expect(getSentTokens()).toEqual([])
 })
@@ -41,13 +41,13 @@ test('sends nothing in a build without push configuration', async () => {
   const services = createServices('granted')
   services.push.token = null
 
-  await launch(services)
+  await launchApp(services)
 
   expect(getSentTokens()).toEqual([])
 })
 
 test('does not send an acknowledged token again', async () => {
-  await launch()
+  await launchApp()
   server.resetHistory()
 
   await setAppState('background')
@@ -58,7 +58,7 @@ test('does not send an acknowledged token again', async () => {
 })
 
 test('sends a refreshed token', async () => {
-  const services = await launch()
+  const services = await launchApp()
 
   act(() => services.push.refreshToken('refreshed'))
   await waitForIdle()
@@ -68,7 +68,7 @@ test('sends a refreshed token', async () => {
 
 test('repeats a failed request', async () => {
   server.onPut(DEVICE_PATH).reply(503, buildError('service_unavailable'))
-  await launch()
+  await launchApp()
   server.resetHistory()
 
   await advanceTime(RETRY_DELAY_MS)
@@ -79,7 +79,7 @@ test('repeats a failed request', async () => {
 test('fetches the token again once the phone is back online', async () => {
   const services = createServices('granted')
   const getToken = jest.spyOn(services.push, 'getToken').mockRejectedValue(new Error('offline'))
-  await launch(services)
+  await launchApp(services)
   await setOnline(services, false)
   getToken.mockRestore()
 
@@ -90,7 +90,7 @@ test('fetches the token again once the phone is back online', async () => {
 })
 
 test('removes the token when the permission is revoked', async () => {
-  const services = await launch()
+  const services = await launchApp()
 
   await setAppState('background')
   services.push.permission.status = 'denied'
@@ -101,7 +101,7 @@ test('removes the token when the permission is revoked', async () => {
 })
 
 test('sends the token for each sign-in of a trainer', async () => {
-  await launch()
+  await launchApp()
 
   await signInAsTrainer()
   await pressControl('Sign out')

@@ -1,4 +1,4 @@
-/** Replaces the phone's WebSocket. It stays connecting until a test plays the server's part. */
+/** Replaces the phone's WebSocket. It stays connecting until a test emits an event. */
 export class FakeWebSocket extends EventTarget {
   /** Every socket of the current test, oldest first. */
   static instances = []

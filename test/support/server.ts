@@ -64,3 +64,8 @@ export function deferReply(handler) {
   handler.reply(() => reply)
   return { send: (status, body?) => resolveReply([status, body]) }
 }
+
+/** A reply for a request that gets no answer. */
+export function withholdReply() {
+  return new Promise<never>(() => undefined)
+}

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native'
 import { fillField, pressControl, setAppState, setOnline } from '../support/render'
-import { buildError, getRequests, server } from '../support/server'
+import { buildError, getRequests, server, withholdReply } from '../support/server'
 import {
   ANA,
   buildRosterClass,
   CHECKED_IN,
   getCheckIns,
-  neverReply,
   renderTrainerApp,
   serveCheckIns,
   serveRoster,
@@ -36,7 +35,7 @@ describe('checking in from the row', () => {
 
   test('the row changes before the roster is fetched again', async () => {
     await openBooking()
-    server.onGet('/trainer/roster').reply(neverReply)
+    server.onGet('/trainer/roster').reply(withholdReply)
 
     await pressControl('Check in')
 

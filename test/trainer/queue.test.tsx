@@ -3,13 +3,12 @@ import { RETRY_INTERVAL_MS } from '../../src/hooks/trainer/useRetryWhileOnline'
 import { SERVER_DEADLINE_MS } from '../../src/redux/trainer/checkIn'
 import { advanceTime } from '../support/clock'
 import { pressControl, restartApp, setOnline, waitForIdle } from '../support/render'
-import { buildError, server } from '../support/server'
+import { buildError, server, withholdReply } from '../support/server'
 import {
   ANA,
   BUDI,
   buildRosterClass,
   getCheckIns,
-  neverReply,
   openScanner,
   renderTrainerApp,
   serveCheckIns,
@@ -33,7 +32,7 @@ async function scanOffline(bookings, classes?) {
   }
 }
 
-async function reconnect() {
+async function restoreConnection() {
   await setOnline(services, true)
   await waitForIdle()
 }
@@ -43,7 +42,7 @@ async function signOutWithQueue() {
   await pressControl('Back')
   await pressControl('Sign out')
   await pressControl('Sign out anyway')
-  await reconnect()
+  await restoreConnection()
   await pressControl('Trainer sign-in')
 }
 
@@ -67,7 +66,7 @@ describe('with a connection and a server that does not answer', () => {
   beforeEach(async () => {
     services = await renderTrainerApp()
     await openScanner()
-    server.onPost('/checkins').reply(neverReply)
+    server.onPost('/checkins').reply(withholdReply)
     act(() => services.camera.showCode(ANA.code))
     await advanceTime(SERVER_DEADLINE_MS)
   })
@@ -101,7 +100,7 @@ test('queued scans count as checked in', async () => {
 test('the queue is sent in order on reconnect', async () => {
   await scanOffline([BUDI, ANA])
 
-  await reconnect()
+  await restoreConnection()
 
   expect(getSentCodes()).toEqual([BUDI.code, ANA.code])
 })
@@ -113,7 +112,7 @@ test('a scan keeps its time across a restart', async () => {
   await restartApp(services)
   serveTrainer()
 
-  await reconnect()
+  await restoreConnection()
 
   expect(getCheckIns()).toMatchObject([{ scannedAt: expect.stringContaining('2027-01-11T00:05') }])
 })
@@ -122,7 +121,7 @@ test('a rejection names the client and does not block the queue', async () => {
   await scanOffline([ANA, BUDI])
   serveCheckIns({ [ANA.code]: 'cancelled' })
 
-  await reconnect()
+  await restoreConnection()
 
   expect(screen.getByText(CANCELLED_ALERT)).toBeOnTheScreen()
   expect(getSentCodes()).toEqual([ANA.code, BUDI.code])
@@ -131,7 +130,7 @@ test('a rejection names the client and does not block the queue', async () => {
 test('an alert stays across a restart until it is dismissed', async () => {
   await scanOffline([ANA])
   serveCheckIns({ [ANA.code]: 'cancelled' })
-  await reconnect()
+  await restoreConnection()
   await restartApp(services)
   expect(screen.getByText(CANCELLED_ALERT)).toBeOnTheScreen()
 
@@ -144,7 +143,7 @@ test('a class that was given to another trainer raises an alert', async () => {
   await scanOffline([ANA])
   server.onPost('/checkins').reply(404, buildError('class_not_found'))
 
-  await reconnect()
+  await restoreConnection()
 
   expect(screen.getByText(/Ana was not checked in: the class is no longer yours/)).toBeOnTheScreen()
 })
@@ -152,7 +151,7 @@ test('a class that was given to another trainer raises an alert', async () => {
 test('a server error is retried before the next item is sent', async () => {
   await scanOffline([ANA, BUDI])
   server.onPost('/checkins').reply(503, buildError('service_unavailable'))
-  await reconnect()
+  await restoreConnection()
   serveCheckIns()
 
   await advanceTime(RETRY_INTERVAL_MS)
@@ -168,7 +167,7 @@ test('an offline undo is sent after its check-in', async () => {
   await pressControl('Undo check-in')
   server.resetHistory()
 
-  await reconnect()
+  await restoreConnection()
 
   const paths = server.history.post.map(({ url }) => url).filter((url) => url.includes('checkins'))
   expect(paths).toEqual(['/checkins', `/checkins/${getCheckIns()[0].scanId}/undo`])
@@ -182,7 +181,7 @@ describe('a booking that is newer than the cached roster', () => {
   })
 
   test('is queued once', async () => {
-    await reconnect()
+    await restoreConnection()
 
     expect(getSentCodes()).toEqual([BUDI.code])
   })
@@ -213,7 +212,7 @@ test('the queue survives an expired sign-in', async () => {
   await scanOffline([ANA])
   server.onPost('/checkins').reply(401, buildError('invalid_token'))
   server.onPost('/auth/refresh').reply(401, buildError('invalid_token'))
-  await reconnect()
+  await restoreConnection()
   serveTrainer()
   server.resetHistory()
 

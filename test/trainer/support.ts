@@ -99,8 +99,3 @@ export async function showCode(services, code) {
 export function getCheckIns() {
   return getRequests('post', '/checkins').map(({ body }) => body)
 }
-
-/** A reply for a request that gets no answer. */
-export function neverReply() {
-  return new Promise<never>(() => undefined)
-}

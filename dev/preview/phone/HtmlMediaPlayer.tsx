@@ -1,21 +1,13 @@
-import { useEffect, useImperativeHandle, useMemo, useRef } from 'react'
+import { useEffect, useMemo, useRef } from 'react'
 import { View } from 'react-native'
 
 import type { MediaPlayerProps } from '../../../src/services'
 import { filterUrl } from './network'
 
-export default function HtmlMediaPlayer({ ref, ...props }: MediaPlayerProps) {
+export default function HtmlMediaPlayer(props: MediaPlayerProps) {
   const { uri, kind, paused, style, onLoad, onProgress, onEnd, onError } = props
   const elementRef = useRef<HTMLVideoElement>(null)
   const source = useMemo(() => filterUrl(uri), [uri])
-
-  useImperativeHandle(ref, () => ({
-    seek(positionSec) {
-      if (elementRef.current) {
-        elementRef.current.currentTime = positionSec
-      }
-    },
-  }))
 
   useEffect(() => {
     if (paused) {

@@ -5,7 +5,7 @@ import { type Change, type Credentials, parseMessage } from './messages'
 
 export const POLL_INTERVAL_MS = 10_000
 /** The server sends a heartbeat every 25 seconds. */
-export const SILENCE_TIMEOUT_MS = 60_000
+export const IDLE_TIMEOUT_MS = 60_000
 const MIN_RECONNECT_DELAY_MS = 1000
 const MAX_RECONNECT_DELAY_MS = 30_000
 const CREDENTIALS_REFUSED_CODE = 1008
@@ -25,7 +25,7 @@ export function openLiveConnection(options: Options): Unsubscribe {
   let credentials: Credentials | undefined
   let wasRefused = false
   let isReady = false
-  let silenceTimer: ReturnType<typeof setTimeout> | undefined
+  let idleTimer: ReturnType<typeof setTimeout> | undefined
 
   async function prepareAttempt(): Promise<string> {
     credentials = await getCredentials(wasRefused)
@@ -50,8 +50,8 @@ export function openLiveConnection(options: Options): Unsubscribe {
 
   socket.onmessage = ({ data }: { data: unknown }) => {
     // A phone that changes networks can keep a socket that is open but receives nothing.
-    clearTimeout(silenceTimer)
-    silenceTimer = setTimeout(() => socket.reconnect(), SILENCE_TIMEOUT_MS)
+    clearTimeout(idleTimer)
+    idleTimer = setTimeout(() => socket.reconnect(), IDLE_TIMEOUT_MS)
     const message = parseMessage(data)
     if (message?.type === 'ready') {
       isReady = true
@@ -62,14 +62,14 @@ export function openLiveConnection(options: Options): Unsubscribe {
   }
 
   socket.onclose = ({ code }) => {
-    clearTimeout(silenceTimer)
+    clearTimeout(idleTimer)
     isReady = false
     wasRefused = code === CREDENTIALS_REFUSED_CODE
   }
 
   return () => {
     clearInterval(pollTimer)
-    clearTimeout(silenceTimer)
+    clearTimeout(idleTimer)
     socket.close()
   }
 }

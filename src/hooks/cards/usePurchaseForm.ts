@@ -11,7 +11,7 @@ import { selectLastContact } from '../../redux/contact'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
 import { type BillingService, useServices } from '../../services'
 
-export type PaymentChoice = 'store' | 'studio'
+type PaymentChoice = 'store' | 'studio'
 
 export type PurchaseDraft = {
   /** A request that the server refused, whose receipt is sent again with corrected details. */

@@ -4,14 +4,14 @@ import type { MessageResponse } from '../../api/generated'
 export type PlaybackStatus = 'failed' | 'loading' | 'paused' | 'playing'
 
 /** The one message of a chat that has a player. */
-export type Playback = {
+type Playback = {
   /** The message as it was when playback started, so that a renewed URL does not restart it. */
   message: MessageResponse
   positionSec: number
   status: PlaybackStatus
 } | null
 
-export type PlaybackEvent =
+type PlaybackEvent =
   | { message: MessageResponse; type: 'toggled' }
   | { messageId: string; type: 'ended' | 'failed' | 'loaded' }
   | { messageId: string; positionSec: number; type: 'progressed' }
@@ -51,7 +51,7 @@ export function reducePlayback(playback: Playback, event: PlaybackEvent): Playba
 
 const ACTIONS = { failed: 'retry', loading: 'pause', paused: 'play', playing: 'pause' } as const
 
-export type MessagePlayback = {
+type MessagePlayback = {
   /** What `toggle` does next. */
   action: 'pause' | 'play' | 'retry'
   positionSec: number

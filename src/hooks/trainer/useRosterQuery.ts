@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../global/dates'
 /** Live events refresh the roster. Polling adds the day that enters it at midnight. */
 const POLLING_INTERVAL_MS = 5 * MINUTE_MS
 
-export type RosterQuery = { error: unknown; isFetching: boolean; refetch: () => Promise<unknown> }
+type RosterQuery = { error: unknown; isFetching: boolean; refetch: () => Promise<unknown> }
 
 /** Keeps the cached roster current. Read it with the selectors of `redux/trainer/selectors`. */
 export default function useRosterQuery(): RosterQuery {

@@ -3,7 +3,7 @@ import type { TrainerResponse } from '../../api/generated'
 import { persistSlice } from '../persistSlice'
 
 /** The error code with which the server ended a sign-in. */
-export type SignOutReason = 'account_disabled' | 'invalid_token'
+type SignOutReason = 'account_disabled' | 'invalid_token'
 
 type AccountState = {
   /** True from a sign-out until the server has revoked the tokens, which stops the pushes. */

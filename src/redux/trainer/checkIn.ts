@@ -7,7 +7,7 @@ import { selectTrainerId } from './account'
 import { itemQueued, type QueueItem } from './queue'
 import { selectQueue, selectRosterTime, selectTicketsByCode } from './selectors'
 
-/** The longest that the door waits for the server. */
+/** After this time, a scan is answered from the cached roster. */
 export const SERVER_DEADLINE_MS = 1000
 
 export type ScanOutcome = CheckInResponse & {

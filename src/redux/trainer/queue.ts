@@ -11,7 +11,7 @@ export type PendingCheckIn = CheckInRequest & {
   trainerId: string
 }
 
-export type PendingUndo = { clientName: string; kind: 'undo'; scanId: string; trainerId: string }
+type PendingUndo = { clientName: string; kind: 'undo'; scanId: string; trainerId: string }
 
 export type QueueItem = PendingCheckIn | PendingUndo
 

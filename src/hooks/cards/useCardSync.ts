@@ -1,11 +1,11 @@
 import { useEffect } from 'react'
-import { useListAllMemberCardsQuery } from '../api/cardsApi'
-import { selectPurchases } from '../redux/cards'
-import { CHECKING_PERIOD_MS, isAwaitingResult, syncPurchases } from '../redux/cards/purchases'
-import { useAppDispatch, useAppSelector } from '../redux/hooks'
-import useHasPassed from './cards/useHasPassed'
-import useIsForeground from './useIsForeground'
-import useIsOnline from './useIsOnline'
+import { useListAllMemberCardsQuery } from '../../api/cardsApi'
+import { selectPurchases } from '../../redux/cards'
+import { CHECKING_PERIOD_MS, isAwaitingResult, syncPurchases } from '../../redux/cards/purchases'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import useIsForeground from '../useIsForeground'
+import useIsOnline from '../useIsOnline'
+import useHasPassed from './useHasPassed'
 
 const CHECKING_INTERVAL_MS = 1500
 const PENDING_INTERVAL_MS = 30_000

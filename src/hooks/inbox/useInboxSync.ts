@@ -1,9 +1,9 @@
 import { useEffect } from 'react'
-import { useListThreadsQuery } from '../api/generated'
-import { useAppDispatch } from '../redux/hooks'
-import { prefetchChangedThreads } from '../redux/inbox/prefetch'
-import { resendUnsentMessages } from '../redux/inbox/sending'
-import useIsOnline from './useIsOnline'
+import { useListThreadsQuery } from '../../api/generated'
+import { useAppDispatch } from '../../redux/hooks'
+import { prefetchChangedThreads } from '../../redux/inbox/prefetch'
+import { resendUnsentMessages } from '../../redux/inbox/sending'
+import useIsOnline from '../useIsOnline'
 
 /** Keeps the stored threads current, and sends what was written without a connection. */
 export default function useInboxSync(): void {

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react'
-import { invalidateAllTopics } from '../api/live/invalidation'
-import { openPushSubject } from '../global/pushNavigation'
-import { useAppDispatch, useAppSelector } from '../redux/hooks'
-import { selectIsTrainerSignedIn } from '../redux/trainer'
-import { type PushMessage, useServices } from '../services'
-import usePushPermissionPrompt from './push/usePushPermissionPrompt'
-import usePushTokenSync from './push/usePushTokenSync'
+import { invalidateAllTopics } from '../../api/live/invalidation'
+import { openPushSubject } from '../../global/pushNavigation'
+import { useAppDispatch, useAppSelector } from '../../redux/hooks'
+import { selectIsTrainerSignedIn } from '../../redux/trainer'
+import { type PushMessage, useServices } from '../../services'
+import usePushPermissionPrompt from './usePushPermissionPrompt'
+import usePushTokenSync from './usePushTokenSync'
 
 /** Mount it after the navigator is ready: a tap that launched the app is reported at once. */
 export default function usePushNotifications(): void {
