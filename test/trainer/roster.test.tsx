@@ -40,6 +40,16 @@ describe('Roster home', () => {
     expect(getRow(/Splits Lab/)).toHaveTextContent(/06:00 – 07:00/)
   })
 
+  test('of 80 classes, only the rows near the screen render', async () => {
+    const classes = Array.from({ length: 80 }, (_, index) =>
+      buildRosterClass({ id: `class-${index}`, title: `Class ${index}` }),
+    )
+
+    await renderTrainerApp(classes)
+
+    expect(screen.getAllByText(/^Class \d+$/).length).toBeLessThan(25)
+  })
+
   test('the count is people', async () => {
     await renderTrainerApp([buildRosterClass({ bookings: [{ ...ANA, ...CHECKED_IN }, BUDI] })])
 
