@@ -37,6 +37,8 @@ export default defineConfig({
       ...serverOptions,
       name: 'server',
       command: `poetry -C server run python -m dev.acceptance --port ${API_PORT}`,
+      // Celery warns when it runs as root, as it does in a CI container.
+      env: { PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges" },
       url: `${API_URL}/health`,
     },
     {
