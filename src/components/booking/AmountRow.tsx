@@ -1,23 +1,25 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../global/theme'
-import RowContent from '../RowContent'
+import useIsLargeText from '../../hooks/useIsLargeText'
 import Text from '../Text'
 
 type Props = { emphasized?: boolean; label: string; value: string }
 
 export default function AmountRow({ emphasized, label, value }: Props): ReactElement {
+  const isLargeText = useIsLargeText()
   return (
     <View accessible style={styles.row}>
-      <RowContent>
-        <Text variant="small">{label}</Text>
-      </RowContent>
+      <Text style={isLargeText ? styles.stackedLabel : styles.label} variant="small">
+        {label}
+      </Text>
       <Text variant={emphasized ? 'title' : 'small'}>{value}</Text>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
+  label: { flex: 1 },
   row: {
     alignItems: 'center',
     columnGap: spacing.md,
@@ -26,4 +28,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingVertical: 3,
   },
+  stackedLabel: { width: '100%' },
 })
