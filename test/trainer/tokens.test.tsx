@@ -65,6 +65,35 @@ test('a disabled account erases the cached roster and says why', async () => {
   expect(await readStorage()).not.toContain('Budi')
 })
 
+describe('after a forced sign-out', () => {
+  async function renderDisabledTrainer() {
+    const services = await renderTrainerApp()
+    server.onGet('/trainer/roster').reply(403, buildError('account_disabled'))
+    await restartApp(services)
+    await waitForIdle()
+    return services
+  }
+
+  test('a restart keeps the explanation', async () => {
+    const services = await renderDisabledTrainer()
+
+    await restartApp(services)
+    await waitForIdle()
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Account disabled')
+  })
+
+  test('an explanation that was left does not return', async () => {
+    const services = await renderDisabledTrainer()
+    await pressControl('Back')
+
+    await restartApp(services)
+    await waitForIdle()
+
+    expect(screen.queryByText('Account disabled')).toBeNull()
+  })
+})
+
 test('a failed refresh keeps the trainer signed in', async () => {
   const services = await renderTrainerApp()
   server.onPost('/auth/refresh').reply(503, buildError('service_unavailable'))

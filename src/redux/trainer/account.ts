@@ -8,7 +8,7 @@ type SignOutReason = 'account_disabled' | 'invalid_token'
 type AccountState = {
   /** True from a sign-out until the server has revoked the tokens, which stops the pushes. */
   isLogoutPending: boolean
-  /** Set when the trainer did not ask to sign out. */
+  /** Set when the trainer did not ask to sign out, until they leave the explanation. */
   forcedSignOut: { email: string; reason: SignOutReason } | null
   trainer: TrainerResponse | null
 }
@@ -19,6 +19,9 @@ const slice = createSlice({
   name: 'trainerAccount',
   initialState,
   reducers: {
+    forcedSignOutSeen(state) {
+      state.forcedSignOut = null
+    },
     logoutCompleted(state) {
       state.isLogoutPending = false
     },
@@ -40,7 +43,7 @@ const slice = createSlice({
   },
 })
 
-export const { logoutCompleted, signedIn, signedOut } = slice.actions
+export const { forcedSignOutSeen, logoutCompleted, signedIn, signedOut } = slice.actions
 export const {
   selectForcedSignOut,
   selectIsLogoutPending,
@@ -48,4 +51,7 @@ export const {
   selectTrainerId,
 } = slice.getSelectors((state: { trainer: { account: AccountState } }) => state.trainer.account)
 
-export default persistSlice(slice, { version: 1, whitelist: ['isLogoutPending', 'trainer'] })
+export default persistSlice(slice, {
+  version: 1,
+  whitelist: ['forcedSignOut', 'isLogoutPending', 'trainer'],
+})

@@ -15,7 +15,9 @@ export function signIn(loginRequest: LoginRequest): AppThunk<Promise<void>> {
 
 /** Tells the server about a sign-out. Resolves to false if that has to be tried again. */
 export function sendPendingLogout(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { trainerTokens }) => {
+  return async (dispatch, _getState, { flushStorage, trainerTokens }) => {
+    // The sign-out and its reason are stored first, in case the app is killed in between.
+    await flushStorage()
     try {
       await trainerTokens.revokeTokens()
     } catch {

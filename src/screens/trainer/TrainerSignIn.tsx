@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -18,14 +18,16 @@ import PasswordField from '../../components/trainer/PasswordField'
 import PasswordResetSheet from '../../components/trainer/PasswordResetSheet'
 import { COMPACT_FONT_SCALE, spacing } from '../../global/theme'
 import { emailSchema } from '../../global/validation'
+import useAppNavigation from '../../hooks/useAppNavigation'
 import useIsShort from '../../hooks/useIsShort'
 import { useAppDispatch, useAppSelector } from '../../redux/hooks'
-import { selectForcedSignOut } from '../../redux/trainer/account'
+import { forcedSignOutSeen, selectForcedSignOut } from '../../redux/trainer/account'
 import { signIn } from '../../redux/trainer/signIn'
 
 export default function TrainerSignIn(): ReactElement {
   const { t } = useTranslation('trainer')
   const dispatch = useAppDispatch()
+  const navigation = useAppNavigation()
   const { bottom } = useSafeAreaInsets()
   const isShort = useIsShort()
   const forcedSignOut = useAppSelector(selectForcedSignOut)
@@ -39,6 +41,11 @@ export default function TrainerSignIn(): ReactElement {
       z.object({ email: emailSchema, password: z.string().min(1, t('signIn.passwordRequired')) }),
     ),
   })
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(forcedSignOutSeen())),
+    [dispatch, navigation],
+  )
 
   const signInWithForm = form.handleSubmit(async (credentials) => {
     try {
