@@ -72,7 +72,9 @@ def run_worker(
         task_reject_on_worker_lost=True,
         worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
-        worker_prefetch_multiplier=1,
+        # No limit: a call whose acknowledgement fails in a Redis outage keeps its prefetch slot,
+        # and a worker with no free slot stops polling.
+        worker_prefetch_multiplier=0,
     )
     runner = JobRunner(settings, adapters)
     for job in ALL_JOBS:
